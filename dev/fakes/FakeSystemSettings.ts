@@ -1,0 +1,90 @@
+import type { SystemSettings, SystemSettingsPage } from '@/platform/SystemSettings';
+import type { Unsubscribe } from '@/platform/Unsubscribe';
+
+import type { FakeAppLifecycle } from './FakeAppLifecycle';
+import type { FakeDeviceClock } from './FakeDeviceClock';
+import { ListenerSet } from './ListenerSet';
+
+/** The simulated phone's rules are the host's ICU data, independent of the bundled database. */
+function getIcuOffsetMin(zoneId: string, epochMs: number): number | null {
+  try {
+    const formatter = new Intl.DateTimeFormat('en', {
+      timeZone: zoneId,
+      timeZoneName: 'longOffset',
+    });
+    const [, sign, hours = 0, minutes = 0] =
+      /GMT([+-])(\d\d):(\d\d)/.exec(formatter.format(epochMs)) ?? [];
+    return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+  } catch {
+    return null;
+  }
+}
+
+export class FakeSystemSettings implements SystemSettings {
+  /** Simulates outdated rules: a fixed offset for a zone ID, or null for an ID that is missing. */
+  readonly zoneOffsetOverrides = new Map<string, number | null>();
+  uses24HourFormat = true;
+  autoTime = false;
+  autoTimeZone = false;
+  batteryOptimization = false;
+  /** The page in front of the app, if any. */
+  visiblePage: SystemSettingsPage | null = null;
+
+  private readonly timeChangeListeners = new ListenerSet();
+  private readonly appLifecycle: FakeAppLifecycle;
+  private timeZoneId = 'UTC';
+
+  constructor(clock: FakeDeviceClock, appLifecycle: FakeAppLifecycle) {
+    this.appLifecycle = appLifecycle;
+    clock.stepListeners.addListener(() => this.timeChangeListeners.notifyListeners());
+  }
+
+  getTimeZoneId(): string {
+    return this.timeZoneId;
+  }
+
+  getSystemOffsetMin(epochMs: number): number {
+    return this.getZoneOffsetMin(this.timeZoneId, epochMs) ?? 0;
+  }
+
+  getZoneOffsetMin(zoneId: string, epochMs: number): number | null {
+    const override = this.zoneOffsetOverrides.get(zoneId);
+    return override === undefined ? getIcuOffsetMin(zoneId, epochMs) : override;
+  }
+
+  is24HourFormat(): boolean {
+    return this.uses24HourFormat;
+  }
+
+  isAutoTimeEnabled(): boolean {
+    return this.autoTime;
+  }
+
+  isAutoTimeZoneEnabled(): boolean {
+    return this.autoTimeZone;
+  }
+
+  isBatteryOptimizationEnabled(): boolean {
+    return this.batteryOptimization;
+  }
+
+  async openPage(page: SystemSettingsPage): Promise<void> {
+    this.visiblePage = page;
+    this.appLifecycle.setForeground(false);
+  }
+
+  subscribeToTimeChanges(listener: () => void): Unsubscribe {
+    return this.timeChangeListeners.addListener(listener);
+  }
+
+  /** Simulates the user's return to the app. */
+  closePage(): void {
+    this.visiblePage = null;
+    this.appLifecycle.setForeground(true);
+  }
+
+  setTimeZoneId(zoneId: string): void {
+    this.timeZoneId = zoneId;
+    this.timeChangeListeners.notifyListeners();
+  }
+}
