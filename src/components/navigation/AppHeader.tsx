@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Appbar } from 'react-native-paper';
+
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { HeaderAction } from './HeaderAction';
+
+interface AppHeaderProps {
+  title: string;
+  hasBackAction?: boolean;
+  /** `HeaderAction` and `OverflowMenu` elements. */
+  children?: ReactNode;
+}
+
+export function AppHeader({ title, hasBackAction, children }: AppHeaderProps): ReactElement {
+  const { colors } = useAppTheme();
+  const navigation = useAppNavigation();
+
+  return (
+    <Appbar.Header mode="small" style={{ backgroundColor: colors.brand }}>
+      {hasBackAction && (
+        <HeaderAction isLeading icon="arrow-left" label="Back" onPress={navigation.goBack} />
+      )}
+      <Appbar.Content title={title} color={colors.onBrand} titleMaxFontSizeMultiplier={1.4} />
+      {children}
+    </Appbar.Header>
+  );
+}
