@@ -17,6 +17,7 @@ const nodeProject = {
     '<rootDir>/tests/(android|interop)/',
   ],
   moduleNameMapper: PATH_ALIASES,
+  transform: { '\\.m?[jt]s$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
 };
 
@@ -35,6 +36,7 @@ const androidProject = {
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!${[...REACT_NATIVE_PACKAGES, ...ES_MODULE_PACKAGES].join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',

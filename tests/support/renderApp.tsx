@@ -24,6 +24,9 @@ export async function pressButton(name: string | RegExp) {
 }
 
 export async function openTab(name: 'Clock' | 'Sync' | 'Stats' | 'Settings') {
-  fireEvent.press(screen.getByRole('tab', { name }));
+  const tab = screen.getByRole('tab', { name });
+  // Paper's tab bar ignores touches until its first layout, which the test renderer never sends.
+  fireEvent(tab, 'layout', { nativeEvent: { layout: { width: 390, height: 80 } } });
+  fireEvent.press(tab);
   await advanceTime(0);
 }
