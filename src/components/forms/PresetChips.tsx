@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from 'react-native-paper';
+
+import { RADIUS } from '@/constants/theme';
+import { useServices } from '@/contexts/ServicesContext';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+export interface Preset {
+  label: string;
+  /** What a tap types into the input. */
+  text: string;
+}
+
+interface PresetChipsProps {
+  presets: readonly Preset[];
+  selectedText: string;
+  onSelect(text: string): void;
+}
+
+export function PresetChips({ presets, selectedText, onSelect }: PresetChipsProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { haptics } = useServices();
+  const selectedStyle = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
+
+  return (
+    <View style={styles.row}>
+      {presets.map(({ label, text }) => (
+        <Chip
+          key={text}
+          compact
+          mode="outlined"
+          selected={text === selectedText}
+          showSelectedCheck={false}
+          onPress={() => {
+            haptics.playEffect('tap');
+            onSelect(text);
+          }}
+          style={[styles.chip, text === selectedText && selectedStyle]}
+          textStyle={[styles.label, { color: colors.onSurface }]}
+        >
+          {label}
+        </Chip>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  chip: { borderRadius: RADIUS },
+  // With the chip's border and padding, these make a 48 by 48 touch target.
+  label: { marginVertical: 13, minWidth: 30, textAlign: 'center' },
+});
