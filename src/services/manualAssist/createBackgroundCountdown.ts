@@ -1,0 +1,117 @@
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
+import type { CountdownTarget } from '@/platform/CountdownOverlay';
+import type { Platform } from '@/platform/Platform';
+import type { ReferenceClock } from '@/services/referenceTime/ReferenceClock';
+import type { SettingsStore } from '@/services/storage/createSettingsStore';
+
+import { formatTarget, getAssistTarget, getConfirmInstruction } from './assistTarget';
+import { createClockStepMeter } from './createClockStepMeter';
+
+export const COUNTDOWN_TIMEOUT_MS = 5 * MINUTE_MS;
+
+const TARGET_COUNT = COUNTDOWN_TIMEOUT_MS / MINUTE_MS + 1;
+/** A target stays at 0 for this long, so that no heads-up interrupts a user who is on time. */
+const REACTION_TIME_MS = SECOND_MS;
+
+/** The overlay and the notification that continue the countdown while Settings is in front. */
+export interface BackgroundCountdown {
+  isRunning(): boolean;
+  startCountdown(): Promise<void>;
+  stopCountdown(): void;
+}
+
+type EndCause = 'timeSet' | 'dismissal' | 'timeout';
+
+interface BackgroundCountdownDependencies {
+  platform: Pick<Platform, 'clock' | 'countdownOverlay' | 'systemSettings' | 'timer'>;
+  settings: SettingsStore;
+  referenceClock: ReferenceClock;
+  /** Reports that the countdown stopped without a call to `stopCountdown`. */
+  onEnd(cause: EndCause): void;
+}
+
+export function createBackgroundCountdown({
+  platform: { clock, countdownOverlay, systemSettings, timer },
+  settings,
+  referenceClock,
+  onEnd,
+}: BackgroundCountdownDependencies): BackgroundCountdown {
+  const stepMeter = createClockStepMeter(clock);
+  let cleanups: (() => void)[] = [];
+  let endMonotonicMs = 0;
+  let zoneId = '';
+
+  function createTargets(): CountdownTarget[] {
+    const { clock24, resetsSeconds } = settings.getState();
+    const firstTarget = getAssistTarget(referenceClock.getReading(), resetsSeconds);
+    const firstDueMonotonicMs = clock.getMonotonicMs() + firstTarget.remainingMs;
+    const holdMs = resetsSeconds ? REACTION_TIME_MS : 0;
+
+    return Array.from({ length: TARGET_COUNT }, (_, index) => {
+      const epochMs = firstTarget.epochMs + index * MINUTE_MS;
+      const dueMonotonicMs = firstDueMonotonicMs + index * MINUTE_MS;
+      const { timeText, dateText } = formatTarget(epochMs, systemSettings, clock24);
+      return {
+        title: `Enter ${timeText}`,
+        dateText,
+        instruction: getConfirmInstruction(resetsSeconds),
+        dueMonotonicMs,
+        expiryMonotonicMs: Math.min(dueMonotonicMs + holdMs, endMonotonicMs),
+      };
+    });
+  }
+
+  async function showTargets(): Promise<void> {
+    stepMeter.resetBaseline();
+    zoneId = systemSettings.getTimeZoneId();
+    // If Android refuses the service, the pips and the countdown in the app still guide the user.
+    await countdownOverlay.startCountdown(createTargets()).catch(() => undefined);
+  }
+
+  function isDateOnlyStep(stepMs: number): boolean {
+    const wallClockMs = clock.getWallClockMs();
+    const offsetChangeMin =
+      systemSettings.getSystemOffsetMin(wallClockMs) -
+      systemSettings.getSystemOffsetMin(wallClockMs - stepMs);
+    const localStepMs = stepMs + offsetChangeMin * MINUTE_MS;
+    const dayCount = Math.round(localStepMs / DAY_MS);
+    return dayCount !== 0 && Math.abs(localStepMs - dayCount * DAY_MS) < SECOND_MS;
+  }
+
+  /** Settings has a picker each for the zone, the date and the time. Only the last one finishes. */
+  function handleTimeChange(): void {
+    if (systemSettings.getTimeZoneId() !== zoneId || isDateOnlyStep(stepMeter.getStepMs())) {
+      void showTargets();
+    } else {
+      endCountdown('timeSet');
+    }
+  }
+
+  function endCountdown(cause: EndCause): void {
+    stopCountdown();
+    onEnd(cause);
+  }
+
+  function removeListeners(): void {
+    cleanups.forEach((cleanup) => cleanup());
+    cleanups = [];
+  }
+
+  function startCountdown(): Promise<void> {
+    removeListeners();
+    endMonotonicMs = clock.getMonotonicMs() + COUNTDOWN_TIMEOUT_MS;
+    cleanups = [
+      timer.startTimeout(COUNTDOWN_TIMEOUT_MS, () => endCountdown('timeout')),
+      countdownOverlay.subscribeToDismissals(() => endCountdown('dismissal')),
+      systemSettings.subscribeToTimeChanges(handleTimeChange),
+    ];
+    return showTargets();
+  }
+
+  function stopCountdown(): void {
+    removeListeners();
+    countdownOverlay.stopCountdown();
+  }
+
+  return { isRunning: () => cleanups.length > 0, startCountdown, stopCountdown };
+}

@@ -1,0 +1,26 @@
+import type { DeviceClock } from '@/platform/DeviceClock';
+
+/** The two clocks are read in separate calls, so their difference varies by up to this much. */
+const READING_JITTER_MS = 20;
+
+export interface ClockStepMeter {
+  /** The sum of the steps made to the wall clock since the last reset. Positive is forwards. */
+  getStepMs(): number;
+  resetBaseline(): void;
+}
+
+/** Compares the wall clock with the monotonic clock, because Android omits to report small steps. */
+export function createClockStepMeter(clock: DeviceClock): ClockStepMeter {
+  const getBootEpochMs = (): number => clock.getWallClockMs() - clock.getMonotonicMs();
+  let baselineMs = getBootEpochMs();
+
+  return {
+    getStepMs(): number {
+      const stepMs = Math.round(getBootEpochMs() - baselineMs);
+      return Math.abs(stepMs) > READING_JITTER_MS ? stepMs : 0;
+    },
+    resetBaseline(): void {
+      baselineMs = getBootEpochMs();
+    },
+  };
+}
