@@ -1,0 +1,3 @@
+import { defineScreenshots } from '../support/defineScreenshots';
+
+defineScreenshots([{ name: 'first-launch', scenario: 'first-launch' }]);

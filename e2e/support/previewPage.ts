@@ -1,0 +1,45 @@
+import { expect, type Page, test as baseTest } from '@playwright/test';
+
+/** react-native-web prints these for props that its libraries pass and that are valid on Android. */
+const BROWSER_ONLY_WARNINGS = [
+  'props.pointerEvents is deprecated',
+  '"shadow*" style props are deprecated',
+  'Animated: `useNativeDriver` is not supported',
+];
+
+/** A test fails if its page throws, or logs a warning or an error. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const problems: string[] = [];
+    page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      const isProblem = message.type() === 'warning' || message.type() === 'error';
+      if (isProblem && !BROWSER_ONLY_WARNINGS.some((text) => message.text().startsWith(text))) {
+        problems.push(message.text());
+      }
+    });
+    // Without Metro's sockets, saving a file does not reload the page during a test.
+    await page.routeWebSocket(/\/(hot|message)$/, () => {});
+
+    await runTest(page);
+
+    expect(problems, 'page errors and console warnings').toEqual([]);
+  },
+});
+
+/** Resolves once the app has rendered. Without `scenario`, the page is the persistent install. */
+export async function openPreview(page: Page, scenario?: string) {
+  const startupFailure = new Promise((_, reject) => page.once('pageerror', reject));
+  const firstRender = page
+    .goto(scenario === undefined ? '/' : `/?scenario=${scenario}`)
+    .then(() => page.locator('#root > *').first().waitFor({ state: 'attached', timeout: 90_000 }));
+  await Promise.race([firstRender, startupFailure]);
+}
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function openTab(page: Page, name: 'Clock' | 'Sync' | 'Stats' | 'Settings') {
+  return page.getByRole('tab', { name }).click();
+}
