@@ -1,13 +1,6 @@
 import type { NewSyncEvent, SyncEventKind, SyncResult } from '@/models/SyncEvent';
 
-import type { IconName } from './icons';
-import type { Tone } from './theme';
-
-interface EventStatus {
-  tone: Tone;
-  icon: IconName;
-  label: string;
-}
+import type { Status } from './status';
 
 export const EVENT_KIND_LABELS: Record<SyncEventKind, string> = {
   auto: 'Automatic',
@@ -16,7 +9,7 @@ export const EVENT_KIND_LABELS: Record<SyncEventKind, string> = {
   boot: 'Boot',
 };
 
-const RESULT_STATUSES: Record<SyncResult, EventStatus> = {
+const RESULT_STATUSES: Record<SyncResult, Status> = {
   ok: { tone: 'primary', icon: 'magnify', label: 'Checked' },
   timeout: { tone: 'error', icon: 'timer-off-outline', label: 'Timed out' },
   noNetwork: { tone: 'error', icon: 'wifi-off', label: 'No network' },
@@ -25,7 +18,7 @@ const RESULT_STATUSES: Record<SyncResult, EventStatus> = {
   setFailed: { tone: 'error', icon: 'clock-remove-outline', label: 'Not applied' },
 };
 
-export function getEventStatus({ result, applied, correctedMs }: NewSyncEvent): EventStatus {
+export function getEventStatus({ result, applied, correctedMs }: NewSyncEvent): Status {
   if (applied) {
     return { tone: 'success', icon: 'check', label: 'Applied' };
   }

@@ -2,16 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
-import type { IconName } from '@/constants/icons';
-import type { Tone } from '@/constants/theme';
+import type { Status } from '@/constants/status';
 import { useAppTheme } from '@/hooks/useAppTheme';
-
-/** A status is always an icon and a word, never colour alone. */
-export interface Status {
-  tone: Tone;
-  icon: IconName;
-  label: string;
-}
 
 export function StatusChip({ tone, icon, label }: Status): ReactElement {
   const { colors } = useAppTheme();

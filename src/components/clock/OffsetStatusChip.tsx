@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { StatusChip } from '@/components/layouts/StatusChip';
+import { ON_TIME_LIMIT_MS } from '@/constants/status';
+import { useSetting } from '@/hooks/useSetting';
+import type { ClockReading } from '@/models/ClockReading';
+
+/** Rates the offset as the current mode does: root aims at zero, rootless at the threshold. */
+export function OffsetStatusChip({ reading }: { reading: ClockReading }): ReactElement | null {
+  const mode = useSetting('mode');
+  const thresholdMs = useSetting('thresholdMs');
+
+  if (reading.status === 'neverSynced') {
+    return null;
+  }
+  if (reading.status === 'notCheckedSinceRestart') {
+    return <StatusChip tone="warning" icon="restart" label="Estimate" />;
+  }
+  if (Math.abs(reading.offsetMs) < ON_TIME_LIMIT_MS) {
+    return <StatusChip tone="success" icon="check-circle" label="On time" />;
+  }
+  if (mode === 'root') {
+    return <StatusChip tone="warning" icon="alert" label="Needs a sync" />;
+  }
+  if (Math.abs(reading.offsetMs) > thresholdMs) {
+    return <StatusChip tone="warning" icon="alert" label="Over threshold" />;
+  }
+  return <StatusChip tone="success" icon="check-circle" label="Within threshold" />;
+}

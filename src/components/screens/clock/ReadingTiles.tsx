@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { SectionLabel } from '@/components/layouts/SectionLabel';
+import { SurfaceCard } from '@/components/layouts/SurfaceCard';
+import { GAP } from '@/constants/theme';
+import { MINUTE_MS, SECOND_MS } from '@/constants/time';
+import { useClockReading } from '@/hooks/useClockReading';
+import { useTimeFormat } from '@/hooks/useTimeFormat';
+import { formatDuration, NO_VALUE } from '@/utils/formatDuration';
+import { getDigitsPattern } from '@/utils/formatTime';
+
+const MIN_TILE_WIDTH = 136;
+
+function Tile({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <SurfaceCard accessible style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
+      <SectionLabel>{label}</SectionLabel>
+      {children}
+    </SurfaceCard>
+  );
+}
+
+function DeviceTimeDigits(): ReactElement {
+  const { deviceEpochMs } = useClockReading(SECOND_MS, 'deviceEpochMs');
+  const { clock24, formatInZone, formatTime } = useTimeFormat();
+
+  return (
+    <Text testID="device-time" variant="headlineSmall" aria-label={formatTime(deviceEpochMs)}>
+      {formatInZone(deviceEpochMs, getDigitsPattern(clock24, 'seconds'))}
+      {!clock24 && <Text variant="labelMedium">{formatInZone(deviceEpochMs, ' a')}</Text>}
+    </Text>
+  );
+}
+
+export function ReadingTiles(): ReactElement {
+  const reading = useClockReading(MINUTE_MS);
+
+  return (
+    <View style={styles.row}>
+      <Tile label="Device time">
+        <DeviceTimeDigits />
+      </Tile>
+      <Tile label="Round trip">
+        <Text variant="headlineSmall">
+          {reading.status === 'neverSynced' ? NO_VALUE : formatDuration(reading.rttMs)}
+        </Text>
+      </Tile>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+  tile: { flexGrow: 1, paddingVertical: 10, paddingRight: 4 },
+});
