@@ -42,7 +42,7 @@ export function ChoiceDialog<Value extends string>({
         <SaveActions isSaving={isSaving} onCancel={dialogProps.onDismiss} onSave={saveSelection} />
       }
     >
-      <RadioCardGroup options={options} value={selectedValue} onChange={setSelectedValue} />
+      <RadioCardGroup<Value> options={options} value={selectedValue} onChange={setSelectedValue} />
       {children}
     </AppDialog>
   );
