@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { NoticeBanner } from '@/components/layouts/NoticeBanner';
+import { useHasRoot } from '@/hooks/useHasRoot';
+import { useOpenSystemPage } from '@/hooks/useOpenSystemPage';
+import { useSetting } from '@/hooks/useSetting';
+import { useSystemFlag } from '@/hooks/useSystemFlag';
+
+import { NotificationPermissionBanner } from './NotificationPermissionBanner';
+
+/** Names each system setting that hinders background runs, while any such run is enabled. */
+export function BackgroundRunBanners(): ReactElement | null {
+  const autoSync = useSetting('autoSync');
+  const syncOnBoot = useSetting('syncOnBoot');
+  const hasRoot = useHasRoot();
+  const isBatteryOptimizationEnabled = useSystemFlag('isBatteryOptimizationEnabled');
+  const openSystemPage = useOpenSystemPage();
+
+  if (!autoSync && !syncOnBoot) {
+    return null;
+  }
+  return (
+    <>
+      <NotificationPermissionBanner
+        body={`Sixpip cannot tell you ${hasRoot ? 'if it loses root access' : 'when your clock is off'}.`}
+      />
+      {isBatteryOptimizationEnabled && (
+        <NoticeBanner
+          tone="primary"
+          icon="battery-clock-outline"
+          title="Background runs may be late"
+          body="Battery optimisation delays them. Find Sixpip under All apps and turn it off."
+          actions={[
+            {
+              label: 'Open battery settings',
+              onPress: () => openSystemPage('batteryOptimization'),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}
