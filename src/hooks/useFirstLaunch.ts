@@ -1,0 +1,56 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import type { RootAccess } from '@/services/root/RootShell';
+
+import { useNotificationPermission } from './useNotificationPermission';
+import { useRootAccess } from './useRootAccess';
+import { useSaveSettings } from './useSaveSettings';
+
+interface FirstLaunch {
+  /** Null while the probe runs. */
+  access: RootAccess | null;
+  isAskingForNotifications: boolean;
+  probeRoot(): void;
+  submitServer(server: string): Promise<void>;
+  answerNotificationQuestion(isAccepted: boolean): Promise<void>;
+}
+
+/** The steps of first launch: probe for root, choose a server, then ask about notifications. */
+export function useFirstLaunch(): FirstLaunch {
+  const { rootShell } = useServices();
+  const { access, isProbing, probeRoot } = useRootAccess();
+  const { permission, requestPermission } = useNotificationPermission();
+  const saveSettings = useSaveSettings();
+  const [isAskingForNotifications, setIsAskingForNotifications] = useState(false);
+
+  useEffect(() => {
+    // A stored answer means that the app was closed during first launch: do not prompt again.
+    if (rootShell.getState().access === null) {
+      void rootShell.probe();
+    }
+  }, [rootShell]);
+
+  async function submitServer(server: string): Promise<void> {
+    const canAsk = permission !== 'granted' && permission !== 'blocked';
+    const mode = access === 'granted' ? 'root' : 'rootless';
+    const isSaved = await saveSettings({ server, mode, firstLaunchCompleted: !canAsk });
+    setIsAskingForNotifications(isSaved && canAsk);
+  }
+
+  async function answerNotificationQuestion(isAccepted: boolean): Promise<void> {
+    setIsAskingForNotifications(false);
+    if (isAccepted) {
+      await requestPermission();
+    }
+    await saveSettings({ firstLaunchCompleted: true });
+  }
+
+  return {
+    access: isProbing ? null : access,
+    isAskingForNotifications,
+    probeRoot,
+    submitServer,
+    answerNotificationQuestion,
+  };
+}
