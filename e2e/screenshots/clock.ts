@@ -1,3 +1,79 @@
 import { defineScreenshots } from '../support/defineScreenshots';
+import { pressButton } from '../support/previewPage';
 
-defineScreenshots([{ name: 'clock-never-synced', scenario: 'clock-never-synced' }]);
+defineScreenshots([
+  { name: 'clock-never-synced', scenario: 'clock-never-synced' },
+  { name: 'clock-synced', scenario: 'clock-synced', extraViewports: ['small', 'landscape'] },
+  { name: 'clock-12-hour', scenario: 'clock-12-hour', extraViewports: ['small', 'landscape'] },
+  { name: 'clock-extreme-values', scenario: 'clock-extreme-values' },
+  { name: 'clock-after-restart', scenario: 'clock-after-restart', extraViewports: ['small'] },
+  { name: 'clock-storage-unreadable', scenario: 'clock-storage-unreadable' },
+  {
+    name: 'clock-menu',
+    scenario: 'clock-synced',
+    runSteps: (page) => pressButton(page, 'More options'),
+  },
+  {
+    name: 'clock-server-details',
+    scenario: 'clock-synced',
+    extraViewports: ['small', 'landscape'],
+    runSteps: (page) => pressButton(page, /pool\.ntp\.org/),
+  },
+  {
+    name: 'clock-server-details-empty',
+    scenario: 'clock-never-synced',
+    runSteps: (page) => pressButton(page, /pool\.ntp\.org/),
+  },
+  {
+    name: 'clock-server-details-long-host',
+    scenario: 'clock-extreme-values',
+    runSteps: (page) => pressButton(page, /university/),
+  },
+  {
+    name: 'clock-syncing',
+    scenario: 'clock-synced',
+    async runSteps(page) {
+      await page.evaluate(() => window.preview.services.settings.saveValues({ protocol: 'burst' }));
+      await pressButton(page, 'Sync now');
+      await page.getByText('Sample 8 of 24').waitFor();
+    },
+  },
+  {
+    name: 'clock-timeout',
+    scenario: 'clock-server-silent',
+    async runSteps(page) {
+      await pressButton(page, 'Sync now');
+      await page.getByText('Server did not answer in 2 s').waitFor();
+    },
+  },
+  {
+    name: 'clock-no-network',
+    scenario: 'clock-synced',
+    async runSteps(page) {
+      await page.evaluate(() => window.preview.phone.networkMonitor.setConnected(false));
+      await pressButton(page, 'Sync now');
+    },
+  },
+  {
+    name: 'clock-unresolved-host',
+    scenario: 'clock-synced',
+    async runSteps(page) {
+      await page.evaluate(() => (window.preview.phone.dnsResolver.shouldFail = true));
+      await page.evaluate(() =>
+        window.preview.services.settings.saveValues({ server: 'time.example' }),
+      );
+      await pressButton(page, 'Sync now');
+    },
+  },
+  {
+    name: 'clock-bad-reply',
+    scenario: 'clock-synced',
+    async runSteps(page) {
+      await page.evaluate(() =>
+        window.preview.phone.udpTransport.configureAllServers({ response: 'unsynchronized' }),
+      );
+      await pressButton(page, 'Sync now');
+      await page.getByText('Try again', { exact: true }).waitFor();
+    },
+  },
+]);
