@@ -48,9 +48,6 @@ export class FakeLocationProvider implements LocationProvider {
 
   async getPosition(source: LocationSource): Promise<PositionResult> {
     this.requestedSources.push(source);
-    if (this.permission !== 'granted') {
-      return { status: 'permissionDenied' };
-    }
     if (!this.hasPlayServices) {
       return { status: 'noPlayServices' };
     }

@@ -9,7 +9,7 @@ export interface Coordinates {
 }
 
 export type PositionResult =
-  ({ status: 'ok' } & Coordinates) | { status: 'noFix' | 'noPlayServices' | 'permissionDenied' };
+  ({ status: 'ok' } & Coordinates) | { status: 'noFix' | 'noPlayServices' };
 
 /** Foreground location. */
 export interface LocationProvider {
@@ -18,6 +18,6 @@ export interface LocationProvider {
   requestPermission(): Promise<PermissionStatus>;
   /** Returns the usable sources, GPS first. The list is empty while location is switched off. */
   getEnabledSources(): Promise<LocationSource[]>;
-  /** Requests one fix. It has no timeout and cannot be cancelled. */
+  /** Requests one fix, given the permission. It has no timeout and cannot be cancelled. */
   getPosition(source: LocationSource): Promise<PositionResult>;
 }

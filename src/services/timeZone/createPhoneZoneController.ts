@@ -1,0 +1,62 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { createTaskQueue } from '@/utils/createTaskQueue';
+
+import { getZoneChoice } from './getZoneChoice';
+import type { TimeZoneDependencies } from './TimeZoneDependencies';
+import type { PhoneZoneComparison, TimeZoneService, TimeZoneState } from './TimeZoneService';
+
+export interface PhoneZoneController extends Pick<TimeZoneService, 'applyZone'> {
+  updateComparison(): Promise<PhoneZoneComparison | null>;
+}
+
+function showsOutdatedTime(comparison: PhoneZoneComparison | null): boolean {
+  return (
+    comparison?.phoneRules === 'outdated' &&
+    comparison.phoneOffsetMin !== comparison.displayOffsetMin
+  );
+}
+
+/** Maintains `comparison` and `applyStatus` in `store`. */
+export function createPhoneZoneController(
+  { platform: { systemSettings }, settings, referenceClock, rootShell }: TimeZoneDependencies,
+  store: StoreApi<TimeZoneState>,
+): PhoneZoneController {
+  const enqueueCommand = createTaskQueue();
+
+  async function updateComparison(): Promise<PhoneZoneComparison | null> {
+    const { comparePhoneZone } = await import('./comparePhoneZone');
+    const comparison = comparePhoneZone(
+      getZoneChoice(settings.getState(), systemSettings.getTimeZoneId()),
+      systemSettings,
+      referenceClock.getReading().referenceEpochMs,
+    );
+    // In the `system` mode, nothing else explains why the app and the status bar disagree.
+    const isNewDisagreement =
+      settings.getState().tzMode === 'system' &&
+      showsOutdatedTime(comparison) &&
+      !showsOutdatedTime(store.getState().comparison);
+    store.setState(({ alert }) => ({
+      comparison,
+      alert: alert ?? (isNewDisagreement ? 'phoneZone' : null),
+    }));
+    return comparison;
+  }
+
+  async function setPhoneZone(): Promise<boolean> {
+    const targetZoneId = (await updateComparison())?.targetZoneId;
+    if (settings.getState().mode !== 'root' || !targetZoneId) {
+      return false;
+    }
+    if (targetZoneId === systemSettings.getTimeZoneId()) {
+      return true;
+    }
+    store.setState({ applyStatus: 'applying' });
+    const outcome = await rootShell.setTimeZone(targetZoneId);
+    const isStillChosen = (await updateComparison())?.targetZoneId === targetZoneId;
+    store.setState({ applyStatus: isStillChosen ? outcome : 'idle' });
+    return outcome === 'applied';
+  }
+
+  return { updateComparison, applyZone: () => enqueueCommand(setPhoneZone) };
+}
