@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
+
+import { SecondaryText } from '@/components/layouts/SecondaryText';
+import { GAP, GUTTER } from '@/constants/theme';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { useSetting } from '@/hooks/useSetting';
+import { useTapFeedback } from '@/hooks/useTapFeedback';
+import type { ZoneEntry } from '@/services/timeZone/TimeZoneService';
+import { formatAtOffset, getTimePattern } from '@/utils/formatTime';
+import { formatZoneOffset } from '@/utils/formatZone';
+
+/** With less room than this beside the time, the names take a line of their own. */
+const MIN_NAMES_WIDTH = 110;
+
+interface ZoneRowProps {
+  entry: ZoneEntry;
+  epochMs: number;
+  isSelected?: boolean;
+  onSelect(zoneId: string): void;
+}
+
+export function ZoneRow({ entry, epochMs, isSelected, onSelect }: ZoneRowProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
+  const clock24 = useSetting('clock24');
+  const handlePress = useTapFeedback(() => onSelect(entry.zoneId));
+  const { city, country, otherCities } = entry;
+  const zone = entry.getZone();
+  const timeText = formatAtOffset(epochMs, zone.getOffsetMin(epochMs), getTimePattern(clock24));
+  const offsetText = formatZoneOffset(zone, epochMs);
+
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={`${city}, ${country}, ${timeText}, ${offsetText}`}
+      aria-selected={isSelected}
+      onPress={handlePress}
+      style={isSelected && { backgroundColor: colors.primaryContainer }}
+    >
+      <View style={styles.row}>
+        <View style={[styles.names, { flexBasis: MIN_NAMES_WIDTH * fontScale }]}>
+          <View style={styles.title}>
+            <Text variant="titleMedium" style={styles.city}>
+              {city}
+            </Text>
+            {isSelected && <Icon source="check-circle" size={18} color={colors.primary} />}
+          </View>
+          <SecondaryText variant="bodySmall" numberOfLines={1}>
+            {otherCities.length > 0 ? `${country} · ${otherCities.join(', ')}` : country}
+          </SecondaryText>
+        </View>
+        <View style={styles.time}>
+          <Text variant="titleMedium">{timeText}</Text>
+          <SecondaryText variant="bodySmall">{offsetText}</SecondaryText>
+        </View>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: GAP,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 11,
+  },
+  names: { flexGrow: 1, flexShrink: 1 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  city: { flexShrink: 1 },
+  time: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator, Text } from 'react-native-paper';
+
+import { SurfaceCard } from '@/components/layouts/SurfaceCard';
+import { GAP } from '@/constants/theme';
+import { useTimeZoneState } from '@/hooks/useTimeZoneState';
+
+import { BorderQuestion } from './BorderQuestion';
+import { LOCATION_NOTICES } from './locationNotices';
+import { usePhoneZoneNotice } from './usePhoneZoneNotice';
+import { ZoneNotice } from './ZoneNotice';
+
+/** Shows the first unfinished step: finding the zone, then setting the phone to it. */
+export function ZoneStatus(): ReactElement | null {
+  const isLocating = useTimeZoneState('isLocating');
+  const locationIssue = useTimeZoneState('locationIssue');
+  const phoneZoneNotice = usePhoneZoneNotice();
+
+  if (isLocating) {
+    return (
+      <SurfaceCard aria-live="polite" style={styles.progress}>
+        <ActivityIndicator size={22} />
+        <Text variant="titleMedium" style={styles.progressText}>
+          Finding your location…
+        </Text>
+      </SurfaceCard>
+    );
+  }
+  if (locationIssue?.type === 'nearBorder') {
+    return <BorderQuestion zoneIds={locationIssue.zoneIds} />;
+  }
+  const notice = locationIssue ? LOCATION_NOTICES[locationIssue.type] : phoneZoneNotice;
+  return notice && <ZoneNotice {...notice} />;
+}
+
+const styles = StyleSheet.create({
+  progress: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  progressText: { flex: 1 },
+});
