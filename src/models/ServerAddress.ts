@@ -1,6 +1,8 @@
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 
+import { findHostProblem } from './findHostProblem';
+
 export const NTP_PORT = 123;
 
 export interface ServerAddress {
@@ -12,31 +14,23 @@ export interface ServerAddress {
 export type ServerAddressResult =
   { isValid: true; address: ServerAddress } | { isValid: false; message: string };
 
-const HOST_LABEL_PATTERN = /^[a-z0-9]([a-z0-9-]{0,61}[a-z0-9])?$/;
+const MAX_PORT = 65_535;
+
+/** Soft hyphens, zero-width characters and direction marks, which come along with copied text. */
+const INVISIBLE_PATTERN = /[\u00ad\u061c\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufeff]/g;
+const TYPOGRAPHIC_HYPHEN_PATTERN = /[\u2010-\u2015\u2212]/g;
+const IDEOGRAPHIC_FULL_STOP_PATTERN = /\u3002/g;
 
 /** Parses a host name or an IP address, with an optional port, as people type and paste them. */
 export function parseServerAddress(input: string): ServerAddressResult {
-  const text = input
-    .trim()
-    .toLowerCase()
-    .replace(/^ntp:\/\//, '')
-    .replace(/\/+$/, '');
-  if (text === '') {
-    return { isValid: false, message: 'Enter a host name or IP address.' };
+  const text = normalizeInput(input);
+  const { host, portText } = splitHostAndPort(text);
+  const message = findSyntaxProblem(text) ?? findHostProblem(host) ?? findPortProblem(portText);
+  if (message !== null) {
+    return { isValid: false, message };
   }
-  const match = /^\[(.+)\](?::(.*))?$/.exec(text) ?? /^([^:]+):([^:]*)$/.exec(text);
-  const host = (match?.[1] ?? text).replace(/\.$/, '');
-  const port = Number(match?.[2] ?? NTP_PORT);
-  if (!Number.isInteger(port) || port < 1 || port > 65_535) {
-    return { isValid: false, message: 'The port must be a number from 1 to 65535.' };
-  }
-  if (ipaddr.IPv6.isValid(host)) {
-    return { isValid: true, address: { host: ipaddr.IPv6.parse(host).toString(), port } };
-  }
-  if (!host.split('.').every((label) => HOST_LABEL_PATTERN.test(label))) {
-    return { isValid: false, message: 'A host name has only letters, digits, hyphens and dots.' };
-  }
-  return { isValid: true, address: { host, port } };
+  const canonicalHost = host.includes(':') ? ipaddr.process(host).toString() : host;
+  return { isValid: true, address: { host: canonicalHost, port: Number(portText) } };
 }
 
 export function formatServerAddress({ host, port }: ServerAddress): string {
@@ -46,6 +40,7 @@ export function formatServerAddress({ host, port }: ServerAddress): string {
   return host.includes(':') ? `[${host}]:${port}` : `${host}:${port}`;
 }
 
+/** `server` is canonical text, as `serverSchema` outputs it. */
 export function isNtpPoolServer(server: string): boolean {
   return /(^|\.)pool\.ntp\.org(:\d+)?$/.test(server);
 }
@@ -59,3 +54,51 @@ export const serverSchema = z.string().transform((input, context): string => {
   }
   return formatServerAddress(result.address);
 });
+
+function normalizeInput(input: string): string {
+  // NFKC maps full-width letters, digits and punctuation to ASCII.
+  return input
+    .normalize('NFKC')
+    .replace(INVISIBLE_PATTERN, '')
+    .replace(TYPOGRAPHIC_HYPHEN_PATTERN, '-')
+    .replace(IDEOGRAPHIC_FULL_STOP_PATTERN, '.')
+    .trim()
+    .replace(/^["'`“‘<](.*)["'`”’>]$/, '$1')
+    .trim()
+    .toLowerCase()
+    .replace(/^ntp:\/\//, '')
+    .replace(/([^:/])\/+$/, '$1');
+}
+
+/** An IPv6 address takes a port only in brackets. */
+function splitHostAndPort(text: string): { host: string; portText: string } {
+  const match = /^\[(.*)\](?::(.*))?$/.exec(text) ?? /^([^:]*):([^:]*)$/.exec(text);
+  return {
+    host: (match?.[1] ?? text).replace(/\.$/, ''),
+    portText: match?.[2] ?? String(NTP_PORT),
+  };
+}
+
+function findSyntaxProblem(text: string): string | null {
+  const scheme = /^[a-z][a-z0-9+-]{0,15}:\/\//.exec(text)?.[0];
+  if (scheme !== undefined) {
+    return `Remove “${scheme}” from the start.`;
+  }
+  if (/\s/.test(text)) {
+    return 'Enter one server, without spaces.';
+  }
+  const delimiter = /[/?#]/.exec(text)?.[0];
+  if (delimiter !== undefined) {
+    return `Remove “${delimiter}” and what follows it.`;
+  }
+  if (/[[\]]/.test(text) && !/^\[[^[\]]*\](:.*)?$/.test(text)) {
+    return 'Put both brackets around the address, as in [2001:db8::1]:123.';
+  }
+  return null;
+}
+
+function findPortProblem(portText: string): string | null {
+  const port = Number(portText);
+  const isValid = /^\d+$/.test(portText) && port >= 1 && port <= MAX_PORT;
+  return isValid ? null : `The port must be a number from 1 to ${MAX_PORT}.`;
+}
