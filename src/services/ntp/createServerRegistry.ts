@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 
 import { MINUTE_MS } from '@/constants/time';
@@ -20,7 +21,9 @@ const kissSchema = z.object({
 });
 
 const registrySchema = z.object({
-  lastGoodAddresses: z.array(z.object({ server: z.string(), ip: z.union([z.ipv4(), z.ipv6()]) })),
+  lastGoodAddresses: z.array(
+    z.object({ server: z.string(), ip: z.string().refine((ip) => ipaddr.isValid(ip)) }),
+  ),
   kisses: z.array(kissSchema),
 });
 
