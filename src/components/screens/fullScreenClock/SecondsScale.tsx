@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { FIRST_SHORT_PIP_ONSET_MS } from '@/constants/pips';
+import { SECOND_MS } from '@/constants/time';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+const LONG_PIP_SECOND = 60;
+const FIRST_SHORT_PIP_SECOND = FIRST_SHORT_PIP_ONSET_MS / SECOND_MS;
+const TICK_SECONDS = Array.from({ length: LONG_PIP_SECOND }, (_, index) => index + 1);
+
+interface SecondsScaleProps {
+  width: number;
+  /** The current second, 0 to 59. */
+  second: number;
+}
+
+/** The ticks of the seconds dial in a straight line, which leaves a wide screen to the digits. */
+export function SecondsScale({ width, second }: SecondsScaleProps): ReactElement {
+  const { colors } = useAppTheme();
+
+  function getTickStyle(tickSecond: number): ViewStyle {
+    const isCurrent = tickSecond % LONG_PIP_SECOND === second;
+    if (tickSecond === LONG_PIP_SECOND) {
+      return {
+        width: isCurrent ? 10 : 7,
+        height: isCurrent ? 32 : 24,
+        backgroundColor: colors.pipAccent,
+      };
+    }
+    if (tickSecond >= FIRST_SHORT_PIP_SECOND) {
+      const diameter = isCurrent ? 12 : 7;
+      return { width: diameter, height: diameter, backgroundColor: colors.pipAccent };
+    }
+    if (isCurrent) {
+      return { width: 5, height: 26, backgroundColor: colors.onBrand };
+    }
+    return {
+      width: 2,
+      height: tickSecond % 5 === 0 ? 18 : 10,
+      backgroundColor: tickSecond < second ? colors.onBrand : colors.brandOutline,
+    };
+  }
+
+  return (
+    <View style={[styles.scale, { width }]}>
+      {TICK_SECONDS.map((tickSecond) => (
+        <View key={tickSecond} style={styles.cell}>
+          <View style={[styles.tick, getTickStyle(tickSecond)]} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scale: { flexDirection: 'row', alignItems: 'center', height: 32 },
+  cell: { flex: 1, alignItems: 'center' },
+  tick: { borderRadius: 6 },
+});

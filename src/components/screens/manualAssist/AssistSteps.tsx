@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Text } from 'react-native-paper';
+
+import { StatusChip } from '@/components/layouts/StatusChip';
+import { SurfaceCard } from '@/components/layouts/SurfaceCard';
+import type { Status } from '@/constants/status';
+import { FONT_FAMILY, GAP } from '@/constants/theme';
+import { MINUTE_MS } from '@/constants/time';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { useAssistTarget } from '@/hooks/useAssistTarget';
+import { useSetting } from '@/hooks/useSetting';
+import { useSystemFlag } from '@/hooks/useSystemFlag';
+import { getConfirmInstruction } from '@/services/manualAssist/assistTarget';
+
+const AUTO_TIME_ON: Status = { tone: 'warning', icon: 'alert', label: 'Still on' };
+const AUTO_TIME_OFF: Status = { tone: 'success', icon: 'check-circle', label: 'Off' };
+
+interface StepProps {
+  stepNumber: number;
+  status?: Status;
+  children: ReactNode;
+}
+
+function Step({ stepNumber, status, children }: StepProps): ReactElement {
+  const { colors } = useAppTheme();
+
+  return (
+    <View accessible style={styles.step}>
+      <Avatar.Text
+        label={String(stepNumber)}
+        size={26}
+        maxFontSizeMultiplier={1}
+        color={colors.onPrimaryContainer}
+        labelStyle={styles.stepNumber}
+        style={{ backgroundColor: colors.primaryContainer }}
+      />
+      <View style={styles.stepContent}>
+        <Text variant="bodyLarge" style={styles.stepText}>
+          {children}
+        </Text>
+        {status && <StatusChip {...status} />}
+      </View>
+    </View>
+  );
+}
+
+export function AssistSteps(): ReactElement {
+  const isAutoTimeEnabled = useSystemFlag('isAutoTimeEnabled');
+  const resetsSeconds = useSetting('resetsSeconds');
+  const { target, reading, formatInSystemZone } = useAssistTarget(MINUTE_MS);
+  const { timeText, dateText } = formatInSystemZone(target.epochMs);
+  // The time picker keeps the date that the phone has at the moment of OK.
+  const confirmationDeviceEpochMs =
+    reading.deviceEpochMs + (resetsSeconds ? target.remainingMs : 0);
+  const isDateWrong = formatInSystemZone(confirmationDeviceEpochMs).dateText !== dateText;
+
+  return (
+    <SurfaceCard style={styles.card}>
+      <Step stepNumber={1} status={isAutoTimeEnabled ? AUTO_TIME_ON : AUTO_TIME_OFF}>
+        Turn off automatic time
+      </Step>
+      <Step stepNumber={2}>
+        Enter <Text style={styles.value}>{timeText}</Text>
+        {resetsSeconds && ' and wait'}
+      </Step>
+      <Step stepNumber={3}>{getConfirmInstruction(resetsSeconds)}</Step>
+      {isDateWrong && (
+        <Step stepNumber={4}>
+          Set the date to <Text style={styles.value}>{dateText}</Text>
+        </Step>
+      )}
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+  step: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  stepNumber: { fontFamily: FONT_FAMILY.bold, lineHeight: 26 },
+  stepContent: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 4,
+  },
+  stepText: { flexShrink: 1, fontSize: 15 },
+  value: { fontFamily: FONT_FAMILY.bold },
+});

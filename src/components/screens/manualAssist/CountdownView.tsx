@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ActionButton } from '@/components/forms/ActionButton';
+import { SecondaryText } from '@/components/layouts/SecondaryText';
+import { GAP } from '@/constants/theme';
+import { useServices } from '@/contexts/ServicesContext';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useScreenLock } from '@/hooks/useScreenLock';
+import type { CountingState } from '@/services/manualAssist/ManualAssistState';
+
+import { AssistLayout } from './AssistLayout';
+import { AssistOptions } from './AssistOptions';
+import { AssistSteps } from './AssistSteps';
+import { CountdownBanners } from './CountdownBanners';
+import { CountdownDial } from './CountdownDial';
+import { TargetTime } from './TargetTime';
+
+const DIAL_SIZE = 236;
+const COMPACT_DIAL_SIZE = 196;
+const MAX_COMPACT_WINDOW_HEIGHT = 720;
+
+export function CountdownView({ state }: { state: CountingState }): ReactElement {
+  const { manualAssist } = useServices();
+  const { permission, requestPermission } = useNotificationPermission();
+  const { width, height } = useWindowDimensions();
+
+  useScreenLock();
+
+  /** Where Settings hides the overlay, the notification is the only countdown. */
+  async function openDateSettings(): Promise<void> {
+    if (permission === 'undetermined') {
+      await requestPermission();
+    }
+    await manualAssist.openDateSettings();
+  }
+
+  return (
+    <AssistLayout
+      isRefreshing={state.isRefreshing}
+      footer={
+        <ActionButton icon="open-in-new" label="Open date settings" onPress={openDateSettings} />
+      }
+    >
+      <View style={[styles.countdown, width > height && styles.landscapeCountdown]}>
+        <TargetTime />
+        <CountdownDial size={height > MAX_COMPACT_WINDOW_HEIGHT ? DIAL_SIZE : COMPACT_DIAL_SIZE} />
+      </View>
+      <CountdownBanners state={state} />
+      <AssistSteps />
+      <AssistOptions />
+      <SecondaryText variant="bodySmall" style={styles.hint}>
+        Some phones hide overlays in Settings: use the notification.
+      </SecondaryText>
+    </AssistLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: { alignItems: 'center', gap: GAP, marginBottom: 4 },
+  landscapeCountdown: { flexDirection: 'row', justifyContent: 'space-evenly' },
+  hint: { textAlign: 'center' },
+});

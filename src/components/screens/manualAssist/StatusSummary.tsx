@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { FadeInView } from '@/components/layouts/FadeInView';
+import { IconAvatar } from '@/components/layouts/IconAvatar';
+import { SecondaryText } from '@/components/layouts/SecondaryText';
+import type { IconName } from '@/constants/icons';
+import { GUTTER, type Tone } from '@/constants/theme';
+
+import { DialFrame } from './DialFrame';
+
+const MAX_DIAL_SIZE = 200;
+
+export interface StatusSummaryProps {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  body: string;
+}
+
+/** The top of each state that has no countdown. */
+export function StatusSummary({ icon, tone, title, body }: StatusSummaryProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const dialSize = Math.round(Math.min(MAX_DIAL_SIZE, height * 0.24));
+  const isLandscape = width > height;
+  const textStyle = !isLandscape && styles.centeredText;
+
+  return (
+    <FadeInView
+      style={[styles.summary, isLandscape ? styles.row : { paddingVertical: height * 0.02 }]}
+    >
+      <DialFrame size={dialSize} second={null}>
+        <IconAvatar icon={icon} tone={tone} size={Math.round(dialSize * 0.56)} />
+      </DialFrame>
+      <View aria-live="polite" style={styles.text}>
+        <Text role="heading" variant="headlineMedium" style={textStyle}>
+          {title}
+        </Text>
+        <SecondaryText variant="bodyLarge" style={textStyle}>
+          {body}
+        </SecondaryText>
+      </View>
+    </FadeInView>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: GUTTER },
+  row: { flexDirection: 'row' },
+  text: { flexShrink: 1, maxWidth: '100%', gap: 4 },
+  centeredText: { textAlign: 'center' },
+});
