@@ -1,13 +1,18 @@
 import type { DeviceClock } from '@/platform/DeviceClock';
-import type { UdpTransport } from '@/platform/UdpTransport';
+import type { IpFamily, UdpTransport } from '@/platform/UdpTransport';
 
 import { bindUdpSocket } from './bindUdpSocket';
 
+const WILDCARD_ADDRESSES = { ipv4: '0.0.0.0', ipv6: '::' };
+
 /** Real UDP. `clock` supplies the arrival timestamps. */
-export function createNodeUdpTransport(clock: Pick<DeviceClock, 'getWallClockMs'>): UdpTransport {
+export function createNodeUdpTransport(
+  clock: Pick<DeviceClock, 'getWallClockMs'>,
+  bindAddresses: Record<IpFamily, string> = WILDCARD_ADDRESSES,
+): UdpTransport {
   return {
     async openSocket(family, onDatagram) {
-      const socket = await bindUdpSocket(family === 'ipv6' ? '::' : '0.0.0.0', 0);
+      const socket = await bindUdpSocket(bindAddresses[family], 0);
       socket.on('message', (bytes, { address, port }) => {
         onDatagram({ bytes, address, port, receivedAtWallClockMs: clock.getWallClockMs() });
       });
