@@ -50,6 +50,8 @@ export function createRootAccessStore(
   async function recordAccess(access: RootAccess): Promise<void> {
     const previousAccess = getState().access;
     if (access === previousAccess) {
+      // The earlier write of this value may have failed.
+      await Promise.allSettled([setValues({ access })]);
       return;
     }
     const isRootLost = isRootRefused(access) && !isRootRefused(previousAccess);

@@ -4,7 +4,9 @@ import { describeOffset, formatDuration } from '@/utils/formatDuration';
 import type { RunResult } from './measureAndCorrectClock';
 import type { SyncDependencies } from './SyncDependencies';
 import type { SyncTrigger } from './SyncService';
-import { isCorrectingTrigger } from './triggerRules';
+
+/** These runs post no offset alert: the screen that starts them already offers to set the clock. */
+const TRIGGERS_WITHOUT_ALERT: SyncTrigger['type'][] = ['checkOnly', 'manualAssistOpen'];
 
 function describeResult({ event, failure }: RunResult): NotificationContent {
   if (failure !== null) {
@@ -28,7 +30,7 @@ async function updateOffsetAlert(
   }
   if (Math.abs(reading.offsetMs) <= settings.getState().thresholdMs) {
     await notifier.dismissNotification('offsetAlert');
-  } else if (event.offsetMs !== null && isCorrectingTrigger(trigger)) {
+  } else if (event.offsetMs !== null && !TRIGGERS_WITHOUT_ALERT.includes(trigger.type)) {
     await notifier.showNotification('offsetAlert', {
       title: `Clock is off by ${formatDuration(reading.offsetMs, 0)} — tap to set`,
       body: `Your phone is ${describeOffset(reading.offsetMs, 0)}.`,
