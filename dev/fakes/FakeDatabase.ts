@@ -4,18 +4,33 @@ import logger from '@nozbe/watermelondb/utils/common/logger';
 import type { ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
 
 import type { DatabaseAdapterFactory } from '@/platform/DatabaseAdapterFactory';
+import type { KeyValueStorage } from '@/platform/KeyValueStorage';
+
+import { FakeKeyValueStorage } from './FakeKeyValueStorage';
 
 type AdapterOptions = Parameters<DatabaseAdapterFactory>[0];
 type AccessType = 'read' | 'write';
 
 const AUTOSAVE_INTERVAL_MS = 50;
 
+/** Replaces LokiJS's IndexedDB persistence, which logs an error each time it creates a database. */
+function createLokiPersistence(storage: KeyValueStorage): object {
+  return {
+    loadDatabase: (name: string, onLoad: (json: string | null) => void) =>
+      storage.getItem(name).then((json) => onLoad(json === '' ? null : json)),
+    saveDatabase: (name: string, json: string, onSave: () => void) =>
+      storage.setItem(name, json).then(onSave),
+    deleteDatabase: (name: string, onDelete: () => void) =>
+      storage.setItem(name, '').then(onDelete),
+  };
+}
+
 /** WatermelonDB's LokiJS adapter. Every connection shares it, so the data survives a restart. */
 export class FakeDatabase {
   shouldFailReads = false;
   shouldFailWrites = false;
-  /** Set before the first connection, to keep the data in the browser's IndexedDB. */
-  indexedDbName: string | null = null;
+  /** Set before the first connection, so that the data also survives a page reload. */
+  persistentStorage: KeyValueStorage | null = null;
   readCount = 0;
 
   private readonly stalledOperations = new Map<AccessType, (() => void)[]>();
@@ -41,11 +56,12 @@ export class FakeDatabase {
     logger.silence();
     const loki = new LokiJSAdapter({
       ...options,
-      dbName: this.indexedDbName ?? 'unsaved',
+      dbName: 'preview.database',
       useWebWorker: false,
       useIncrementalIndexedDB: true,
+      _testLokiAdapter: createLokiPersistence(this.persistentStorage ?? new FakeKeyValueStorage()),
       extraLokiOptions: {
-        autosave: this.indexedDbName !== null,
+        autosave: this.persistentStorage !== null,
         autosaveInterval: AUTOSAVE_INTERVAL_MS,
       },
     });
