@@ -12,18 +12,19 @@ import { type Estimate, groupSamplesByAddress, type Sample } from './Sample';
  * Intersects the samples' intervals, which pairs the fastest request with the fastest reply even
  * if they belong to different exchanges. `samples` must not be empty.
  *
- * A server that is a few milliseconds wrong passes the majority vote, but would empty the
- * intersection or shrink it to a sliver around a wrong value. So an address takes part only if its
- * own interval contains the median offset of the addresses.
+ * A server that is some milliseconds wrong passes the majority vote. If it would empty the
+ * intersection, it is left out. If it only shrinks the intersection, it looks the same as an
+ * asymmetric path, so it stays and the uncertainty grows instead.
  */
 export function intersectSamples(samples: readonly Sample[]): Estimate {
   const addressEstimates = findLargestOverlap(
     groupSamplesByAddress(samples).map(intersectEstimates),
   );
-  const medianOffsetMs = getWeightedMedianMs(addressEstimates);
-  return intersectEstimates(
-    addressEstimates.filter((estimate) => containsOffset(estimate, medianOffsetMs)),
-  );
+  const intersection = intersectEstimates(addressEstimates);
+  const median = findWeightedMedian(addressEstimates);
+  return containsOffset(intersection, getMidpointMs(median))
+    ? intersection
+    : extendUncertainty(intersection, median);
 }
 
 /** Returns the narrowest of `estimates` if their intersection is empty. */
@@ -40,10 +41,16 @@ function intersectEstimates(estimates: readonly Estimate[]): Estimate {
   };
 }
 
-/** Returns the midpoint nearest to all the others. A narrow interval outweighs a wide one. */
-function getWeightedMedianMs(estimates: readonly Estimate[]): number {
-  return findMinimum(estimates.map(getMidpointMs), (offsetMs) =>
-    estimates.reduce((sum, estimate) => sum + getRelativeDistance(estimate, offsetMs), 0),
+/** Returns `inner` with an uncertainty large enough to cover `outer`. */
+function extendUncertainty(inner: Estimate, outer: Estimate): Estimate {
+  const marginMs = Math.max(inner.lowerMs - outer.lowerMs, outer.upperMs - inner.upperMs);
+  return { ...inner, uncertaintyMs: Math.max(inner.uncertaintyMs, marginMs + outer.uncertaintyMs) };
+}
+
+/** Returns the estimate nearest to all the others. A narrow interval outweighs a wide one. */
+function findWeightedMedian(estimates: readonly Estimate[]): Estimate {
+  return findMinimum(estimates, (candidate) =>
+    estimates.reduce((sum, other) => sum + getRelativeDistance(other, getMidpointMs(candidate)), 0),
   );
 }
 
