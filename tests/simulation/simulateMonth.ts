@@ -7,7 +7,7 @@ import { CLOCK_TOLERANCE_MS } from './InvariantMonitor';
 import { Simulation } from './Simulation';
 
 const MONTH_MS = 30 * DAY_MS;
-const MAX_FAULT_DURATION_MS = 12 * HOUR_MS;
+const MAX_FAULT_PERIOD_MS = 6 * HOUR_MS;
 const MAX_CONCURRENT_FAULT_COUNT = 4;
 /** The longest time for which the client avoids a server that limited its rate. */
 const MAX_RATE_BACKOFF_MS = 32 * MINUTE_MS;
@@ -60,7 +60,12 @@ async function injectFaults(simulation: Simulation) {
     await jest.advanceTimersByTimeAsync(simulation.getRandomInteger(0, SECOND_MS / 2));
     FAULTS[faultName](simulation);
   }
-  await jest.advanceTimersByTimeAsync(simulation.getRandomInteger(0, MAX_FAULT_DURATION_MS));
+  await jest.advanceTimersByTimeAsync(simulation.getRandomInteger(0, MAX_FAULT_PERIOD_MS));
+  // Android often ends a cached process between jobs, so a new process meets the same faults.
+  if (simulation.getRandomFraction() < 0.5) {
+    simulation.killProcess();
+  }
+  await jest.advanceTimersByTimeAsync(simulation.getRandomInteger(0, MAX_FAULT_PERIOD_MS));
   return faultNames;
 }
 
