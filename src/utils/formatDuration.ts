@@ -52,10 +52,10 @@ export function formatOffset(offsetMs: number, secondDecimals: SecondDecimals = 
   return `${offsetMs > 0 ? '+' : MINUS_SIGN}${magnitudeText}`;
 }
 
-/** Says which way the phone is wrong: "12 ms behind", "42 s ahead", "exactly on time". */
+/** Says which way the phone is wrong: "12 ms behind", "42 s ahead", "on time". */
 export function describeOffset(offsetMs: number, secondDecimals: SecondDecimals = 1): string {
   if (Math.abs(offsetMs) < 0.5) {
-    return 'exactly on time';
+    return 'on time';
   }
   return `${formatDuration(offsetMs, secondDecimals)} ${offsetMs > 0 ? 'behind' : 'ahead'}`;
 }
