@@ -30,6 +30,6 @@ export function SyncProgressBar({ progress }: { progress: QueryProgress | null }
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   label: { flexShrink: 1 },
-  track: { flexGrow: 1, minWidth: 48, height: 6 },
+  track: { flex: 1, minWidth: 48, height: 6 },
   bar: { height: 6, borderRadius: 3 },
 });

@@ -77,7 +77,7 @@ export function AppDialog({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  modal: { padding: GUTTER },
+  modal: { paddingHorizontal: PADDING, paddingVertical: GAP },
   container: {
     alignSelf: 'center',
     width: '100%',

@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     paddingRight: 10,
     paddingVertical: 8,
   },
-  server: { flex: 1 },
+  server: { flex: 1, minWidth: 0 },
 });

@@ -1,15 +1,13 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { RowGroup } from '@/components/lists/RowGroup';
 import { ValueRow } from '@/components/lists/ValueRow';
 import { APP_VERSION } from '@/constants/appVersion';
-import { useServices } from '@/contexts/ServicesContext';
+import { useZoneDatabaseVersion } from '@/hooks/useZoneDatabaseVersion';
+import { NO_VALUE } from '@/utils/formatDuration';
 
 export function AboutRows(): ReactElement {
-  const { timeZone } = useServices();
-  const [databaseVersion, setDatabaseVersion] = useState<string>();
-
-  useEffect(() => void timeZone.getDatabaseVersion().then(setDatabaseVersion), [timeZone]);
+  const databaseVersion = useZoneDatabaseVersion() ?? NO_VALUE;
 
   return (
     <RowGroup>
@@ -19,6 +17,11 @@ export function AboutRows(): ReactElement {
         icon="shield-lock-outline"
         title="Privacy"
         description="No account, no ads and no tracking. Sixpip talks only to the time server you choose. Your history and location stay on this phone."
+      />
+      <ValueRow
+        icon="book-open-outline"
+        title="Data sources"
+        description="Zone rules: IANA. Borders: © OpenStreetMap contributors (ODbL). Place names: GeoNames (CC BY 4.0)."
       />
     </RowGroup>
   );
