@@ -4,6 +4,13 @@ import { ListenerSet } from './ListenerSet';
 
 const INITIAL_UPTIME_MS = 10_000;
 
+export interface FakeClockState {
+  bootCount: number;
+  driftPpm: number;
+  anchor: { trueTimeMs: number; monotonicMs: number };
+  wallClockAtBootMs: number;
+}
+
 /** A phone's clocks, derived from true time. Both run on one oscillator, so they drift together. */
 export class FakeDeviceClock implements DeviceClock {
   readonly wallClockResolutionMs = 1;
@@ -61,5 +68,15 @@ export class FakeDeviceClock implements DeviceClock {
     this.bootCount += 1;
     this.anchor = { trueTimeMs: this.getTrueTimeMs(), monotonicMs: 0 };
     this.wallClockAtBootMs = wallClockMs;
+  }
+
+  getState(): FakeClockState {
+    const { bootCount, driftPpm, anchor, wallClockAtBootMs } = this;
+    return { bootCount, driftPpm, anchor, wallClockAtBootMs };
+  }
+
+  /** The clocks continue as if they had kept running since `state` was read. */
+  restoreState(state: FakeClockState): void {
+    Object.assign(this, state);
   }
 }

@@ -1,9 +1,16 @@
+import { MINUTE_MS } from '@/constants/time';
 import type { SystemSettings, SystemSettingsPage } from '@/platform/SystemSettings';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 
 import type { FakeAppLifecycle } from './FakeAppLifecycle';
 import type { FakeDeviceClock } from './FakeDeviceClock';
 import { ListenerSet } from './ListenerSet';
+
+interface LocalDateTime {
+  date: string;
+  time: string;
+  seconds: string;
+}
 
 /** The simulated phone's rules are the host's ICU data, independent of the bundled database. */
 function getIcuOffsetMin(zoneId: string, epochMs: number): number | null {
@@ -27,14 +34,18 @@ export class FakeSystemSettings implements SystemSettings {
   autoTime = false;
   autoTimeZone = false;
   batteryOptimization = false;
+  /** Whether the time picker sets the seconds to zero, as stock Android does. */
+  resetsSeconds = true;
   /** The page in front of the app, if any. */
   visiblePage: SystemSettingsPage | null = null;
 
   private readonly timeChangeListeners = new ListenerSet();
+  private readonly clock: FakeDeviceClock;
   private readonly appLifecycle: FakeAppLifecycle;
   private timeZoneId = 'UTC';
 
   constructor(clock: FakeDeviceClock, appLifecycle: FakeAppLifecycle) {
+    this.clock = clock;
     this.appLifecycle = appLifecycle;
     clock.stepListeners.addListener(() => this.timeChangeListeners.notifyListeners());
   }
@@ -86,5 +97,31 @@ export class FakeSystemSettings implements SystemSettings {
   setTimeZoneId(zoneId: string): void {
     this.timeZoneId = zoneId;
     this.timeChangeListeners.notifyListeners();
+  }
+
+  /** The wall clock in the system zone, as `yyyy-MM-dd`, `HH:mm` and `ss.SSS`. */
+  getLocalDateTime(): LocalDateTime {
+    const wallClockMs = this.clock.getWallClockMs();
+    const localMs = wallClockMs + this.getSystemOffsetMin(wallClockMs) * MINUTE_MS;
+    const iso = new Date(localMs).toISOString();
+    return { date: iso.slice(0, 10), time: iso.slice(11, 16), seconds: iso.slice(17, 23) };
+  }
+
+  /** Simulates OK in the date picker, which keeps the time of day. */
+  confirmDate(date: string): void {
+    this.setLocalDateTime({ ...this.getLocalDateTime(), date });
+  }
+
+  /** Simulates OK in the time picker, which keeps the date. */
+  confirmTime(time: string): void {
+    const { date, seconds } = this.getLocalDateTime();
+    this.setLocalDateTime({ date, time, seconds: this.resetsSeconds ? '00.000' : seconds });
+  }
+
+  private setLocalDateTime({ date, time, seconds }: LocalDateTime): void {
+    const localMs = Date.parse(`${date}T${time}:${seconds}Z`);
+    // The offset depends on the instant, so the first estimate selects the offset for the second.
+    const estimatedEpochMs = localMs - this.getSystemOffsetMin(localMs) * MINUTE_MS;
+    this.clock.setWallClock(localMs - this.getSystemOffsetMin(estimatedEpochMs) * MINUTE_MS);
   }
 }

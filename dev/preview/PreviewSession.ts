@@ -28,6 +28,7 @@ export class PreviewSession {
     this.trueTime = trueTime;
     this.platform = { ...phone, ...overrides };
     this.services = createServices(this.platform);
+    phone.backgroundScheduler.setTask((trigger) => this.services.runBackgroundTask(trigger));
   }
 
   /** Simulates a cold start: only what the app stored survives. */
@@ -35,5 +36,16 @@ export class PreviewSession {
     this.processId += 1;
     this.services = createServices(this.platform);
     this.restartListeners.notifyListeners();
+  }
+
+  /** The wall clock continues unless `wallClockMs` is given. */
+  rebootPhone(wallClockMs?: number): void {
+    this.phone.countdownOverlay.dismissNotification();
+    this.phone.pipPlayer.stopLoop();
+    this.phone.notifier.visibleNotifications.clear();
+    this.phone.clock.simulateReboot(wallClockMs);
+    this.restartApp();
+    this.phone.systemSettings.closePage();
+    this.phone.backgroundScheduler.simulateBoot();
   }
 }

@@ -1,22 +1,23 @@
-/** The simulation's correct time, which the time servers report and the phone's clocks derive from. */
+/** The simulation's correct time, from which the phone's clocks derive. */
 export class TrueTime {
-  private epochMsAtTimeOrigin: number;
+  private readonly getSourceEpochMs: () => number;
+  private skippedMs = 0;
   private stoppedEpochMs: number | null = null;
 
-  constructor(startEpochMs: number) {
-    this.epochMsAtTimeOrigin = startEpochMs - performance.now();
+  constructor(getSourceEpochMs: () => number) {
+    this.getSourceEpochMs = getSourceEpochMs;
   }
 
   getEpochMs(): number {
-    return this.stoppedEpochMs ?? this.epochMsAtTimeOrigin + performance.now();
+    return this.stoppedEpochMs ?? this.getSourceEpochMs() + this.skippedMs;
   }
 
-  /** Moves every clock forward by `durationMs`. Pending timeouts keep their real delay. */
+  /** Moves every running clock forward by `durationMs`. Pending timeouts keep their real delay. */
   skipForward(durationMs: number): void {
-    this.epochMsAtTimeOrigin += durationMs;
+    this.skippedMs += durationMs;
   }
 
-  /** Holds every clock at `isoTime` for the rest of the session. */
+  /** Holds every clock at `isoTime`. */
   stopAt(isoTime: string): void {
     this.stoppedEpochMs = Date.parse(isoTime);
   }

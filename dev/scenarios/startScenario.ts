@@ -9,7 +9,9 @@ const DEFAULT_ZONE_ID = 'Europe/Berlin';
 
 /** The session runs wholly in the page: it opens no socket and stores nothing in the browser. */
 export async function startScenario(scenario: Scenario): Promise<PreviewSession> {
-  const trueTime = new TrueTime(Date.parse(scenario.startTime ?? DEFAULT_START_TIME));
+  const timeOriginEpochMs =
+    Date.parse(scenario.startTime ?? DEFAULT_START_TIME) - performance.now();
+  const trueTime = new TrueTime(() => timeOriginEpochMs + performance.now());
   const phone = createFakePlatform(() => trueTime.getEpochMs());
   phone.systemSettings.setTimeZoneId(DEFAULT_ZONE_ID);
   await scenario.arrangePhone?.(phone);
