@@ -5,6 +5,7 @@ const BROWSER_ONLY_WARNINGS = [
   'props.pointerEvents is deprecated',
   '"shadow*" style props are deprecated',
   'Animated: `useNativeDriver` is not supported',
+  '[.WebGL-',
 ];
 
 /** A test fails if its page throws, or logs a warning or an error. */
@@ -32,7 +33,7 @@ export async function openPreview(page: Page, scenario?: string) {
   const startupFailure = new Promise((_, reject) => page.once('pageerror', reject));
   const firstRender = page
     .goto(scenario === undefined ? '/' : `/?scenario=${scenario}`)
-    .then(() => page.locator('#root > *').first().waitFor({ state: 'attached', timeout: 90_000 }));
+    .then(() => page.locator('#app > *').first().waitFor({ state: 'attached', timeout: 90_000 }));
   await Promise.race([firstRender, startupFailure]);
 }
 
@@ -42,4 +43,8 @@ export function pressButton(page: Page, name: string | RegExp) {
 
 export function openTab(page: Page, name: 'Clock' | 'Sync' | 'Stats' | 'Settings') {
   return page.getByRole('tab', { name }).click();
+}
+
+export function stopTimeAt(page: Page, isoTime: string) {
+  return page.evaluate((time) => window.preview.trueTime.stopAt(time), isoTime);
 }
