@@ -86,6 +86,33 @@ test.each<[string, (phone: FakePlatform) => unknown]>([
   expect(phone.pipPlayer.isPlaying).toBe(false);
 });
 
+test('stops after a step that Android does not report', async () => {
+  const phone = await openDateSettings();
+  jest.spyOn(phone.clock.stepListeners, 'notifyListeners').mockReturnValue();
+
+  phone.clock.stepWallClock(-400);
+  await jest.advanceTimersByTimeAsync(250);
+
+  expect(phone.countdownOverlay.getFrame()).toBeNull();
+});
+
+test('continues after a time broadcast without a step, which the 24-hour switch sends', async () => {
+  const phone = await openDateSettings();
+
+  phone.clock.stepWallClock(0);
+
+  expect(phone.countdownOverlay.getFrame()?.title).toBe('Enter 14:33');
+});
+
+test('follows a sync that finishes after Settings opened', async () => {
+  const { manualAssist, phone, referenceClock } = await openAssistSession();
+  await manualAssist.openDateSettings();
+
+  await referenceClock.takeSnapshot({ offsetMs: -38_500, rttMs: 20, errorBoundMs: 10 });
+
+  expect(phone.countdownOverlay.getFrame()?.remainingSeconds).toBe(27);
+});
+
 test('continues when the user sets the date before the time', async () => {
   const phone = await openDateSettings();
 

@@ -1,6 +1,8 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
 import type { CountdownTarget } from '@/platform/CountdownOverlay';
 import type { Platform } from '@/platform/Platform';
+import type { CancelTimeout } from '@/platform/Timer';
+import type { Unsubscribe } from '@/platform/Unsubscribe';
 import type { ReferenceClock } from '@/services/referenceTime/ReferenceClock';
 import type { SettingsStore } from '@/services/storage/createSettingsStore';
 
@@ -12,6 +14,7 @@ export const COUNTDOWN_TIMEOUT_MS = 5 * MINUTE_MS;
 const TARGET_COUNT = COUNTDOWN_TIMEOUT_MS / MINUTE_MS + 1;
 /** A target stays at 0 for this long, so that no heads-up interrupts a user who is on time. */
 const REACTION_TIME_MS = SECOND_MS;
+const POLL_INTERVAL_MS = 250;
 
 /** The overlay and the notification that continue the countdown while Settings is in front. */
 export interface BackgroundCountdown {
@@ -37,9 +40,9 @@ export function createBackgroundCountdown({
   onEnd,
 }: BackgroundCountdownDependencies): BackgroundCountdown {
   const stepMeter = createClockStepMeter(clock);
-  let cleanups: (() => void)[] = [];
+  let subscriptions: Unsubscribe[] = [];
   let endMonotonicMs = 0;
-  let zoneId = '';
+  let cancelPoll: CancelTimeout | null = null;
 
   function createTargets(): CountdownTarget[] {
     const { clock24, resetsSeconds } = settings.getState();
@@ -63,7 +66,6 @@ export function createBackgroundCountdown({
 
   async function showTargets(): Promise<void> {
     stepMeter.resetBaseline();
-    zoneId = systemSettings.getTimeZoneId();
     // If Android refuses the service, the pips and the countdown in the app still guide the user.
     await countdownOverlay.startCountdown(createTargets()).catch(() => undefined);
   }
@@ -78,12 +80,28 @@ export function createBackgroundCountdown({
     return dayCount !== 0 && Math.abs(localStepMs - dayCount * DAY_MS) < SECOND_MS;
   }
 
-  /** Settings has a picker each for the zone, the date and the time. Only the last one finishes. */
-  function handleTimeChange(): void {
-    if (systemSettings.getTimeZoneId() !== zoneId || isDateOnlyStep(stepMeter.getStepMs())) {
-      void showTargets();
-    } else {
+  /** Settings has separate pickers for the zone, the date and the time. Only the last counts. */
+  function wasTimeSet(): boolean {
+    const stepMs = stepMeter.getStepMs();
+    return stepMs !== 0 && !isDateOnlyStep(stepMs);
+  }
+
+  function updateTargets(): void {
+    if (wasTimeSet()) {
       endCountdown('timeSet');
+    } else {
+      void showTargets();
+    }
+  }
+
+  /** Catches a step that is too small for Android to report. */
+  function pollClock(): void {
+    if (wasTimeSet()) {
+      endCountdown('timeSet');
+    } else if (clock.getMonotonicMs() >= endMonotonicMs) {
+      endCountdown('timeout');
+    } else {
+      cancelPoll = timer.startTimeout(POLL_INTERVAL_MS, pollClock);
     }
   }
 
@@ -92,26 +110,28 @@ export function createBackgroundCountdown({
     onEnd(cause);
   }
 
-  function removeListeners(): void {
-    cleanups.forEach((cleanup) => cleanup());
-    cleanups = [];
+  function stopMonitoring(): void {
+    cancelPoll?.();
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    subscriptions = [];
   }
 
   function startCountdown(): Promise<void> {
-    removeListeners();
+    stopMonitoring();
     endMonotonicMs = clock.getMonotonicMs() + COUNTDOWN_TIMEOUT_MS;
-    cleanups = [
-      timer.startTimeout(COUNTDOWN_TIMEOUT_MS, () => endCountdown('timeout')),
+    cancelPoll = timer.startTimeout(POLL_INTERVAL_MS, pollClock);
+    subscriptions = [
       countdownOverlay.subscribeToDismissals(() => endCountdown('dismissal')),
-      systemSettings.subscribeToTimeChanges(handleTimeChange),
+      systemSettings.subscribeToTimeChanges(updateTargets),
+      referenceClock.subscribeToSnapshots(updateTargets),
     ];
     return showTargets();
   }
 
   function stopCountdown(): void {
-    removeListeners();
+    stopMonitoring();
     countdownOverlay.stopCountdown();
   }
 
-  return { isRunning: () => cleanups.length > 0, startCountdown, stopCountdown };
+  return { isRunning: () => subscriptions.length > 0, startCountdown, stopCountdown };
 }

@@ -9,7 +9,7 @@ export interface ClockStepMeter {
   resetBaseline(): void;
 }
 
-/** Compares the wall clock with the monotonic clock, because Android omits to report small steps. */
+/** Compares the wall clock with the monotonic clock, as Android may not report a small step. */
 export function createClockStepMeter(clock: DeviceClock): ClockStepMeter {
   const getBootEpochMs = (): number => clock.getWallClockMs() - clock.getMonotonicMs();
   let baselineMs = getBootEpochMs();

@@ -114,11 +114,11 @@ test('keeps counting after a visit to another app', async () => {
 
 test('does not take the end of a permission prompt for the return from Settings', async () => {
   const { manualAssist, phone } = await openAssistSession();
-  phone.appLifecycle.setForeground(false);
+  phone.notifier.changeListeners.addListener(() => phone.appLifecycle.setForeground(false));
+  jest.spyOn(phone.systemSettings, 'openPage').mockResolvedValue();
+  await manualAssist.openDateSettings();
 
-  const launch = manualAssist.openDateSettings();
   phone.appLifecycle.setForeground(true);
-  await launch;
 
   expect(manualAssist.getState().phase).toBe('counting');
 });

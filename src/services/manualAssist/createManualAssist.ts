@@ -33,7 +33,7 @@ interface ManualAssistDependencies {
 
 export function createManualAssist(dependencies: ManualAssistDependencies): ManualAssist {
   const { platform, settings, referenceClock, sync, pipSignal } = dependencies;
-  const { appLifecycle, clock, systemSettings } = platform;
+  const { appLifecycle, clock, notifier, systemSettings } = platform;
   const { setState, ...store } = createStore<ManualAssistState>(() => ({ phase: 'closed' }));
   const stepMeter = createClockStepMeter(clock);
   const countdown = createBackgroundCountdown({
@@ -150,6 +150,10 @@ export function createManualAssist(dependencies: ManualAssistDependencies): Manu
   }
 
   async function openDateSettings(): Promise<void> {
+    // Where Settings hides the overlay, the notification is the only countdown.
+    if ((await notifier.getPermission()) === 'undetermined') {
+      await notifier.requestPermission();
+    }
     if (store.getState().phase !== 'counting') {
       return;
     }

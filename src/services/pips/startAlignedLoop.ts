@@ -44,9 +44,7 @@ export function startAlignedLoop({
 
   /** The error that the previous seek left is the error in `seekLatencyMs`. */
   function correctPosition(errorMs: number): void {
-    if (Math.abs(errorMs) <= MAX_SEEK_LATENCY_MS) {
-      seekLatencyMs = Math.max(0, seekLatencyMs - errorMs);
-    }
+    seekLatencyMs = Math.min(MAX_SEEK_LATENCY_MS, Math.max(0, seekLatencyMs - errorMs));
     lastSeekMonotonicMs = clock.getMonotonicMs();
     pipPlayer.seekToPosition((getReferenceEpochMs() + seekLatencyMs) % MINUTE_MS).catch(onError);
   }
