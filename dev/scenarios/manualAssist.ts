@@ -18,12 +18,13 @@ export const MANUAL_ASSIST_SCENARIOS: ScenarioGroup = {
     description: 'A phone without root that is 42 s ahead.',
     arrangePhone: moveClockAhead,
   },
-  'manual-assist-first-use': {
-    description: 'Automatic time is on, and the overlay is not allowed yet.',
+  'manual-assist-permissions': {
+    description: 'Automatic time is on, and neither the overlay nor notifications are allowed.',
     arrangePhone(phone) {
       moveClockAhead(phone);
       phone.systemSettings.autoTime = true;
       phone.countdownOverlay.isOverlayPermitted = false;
+      phone.notifier.permission = 'blocked';
     },
   },
   'manual-assist-keeps-seconds': {

@@ -1,15 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { defineScreenshots } from '../support/defineScreenshots';
-import { openTab, pressButton } from '../support/previewPage';
+import { openTab, pressButton, stopTimeAt } from '../support/previewPage';
 
 async function openAssist(page: Page) {
   await openTab(page, 'Sync');
   await pressButton(page, 'Set manually');
-}
-
-function stopTimeAt(page: Page, isoTime: string) {
-  return page.evaluate((time) => window.preview.trueTime.stopAt(time), isoTime);
 }
 
 async function openCountdownAt(page: Page, isoTime: string) {
@@ -48,8 +44,16 @@ defineScreenshots([
     runSteps: (page) => openCountdownAt(page, '2027-01-09T21:47:57.200Z'),
     extraViewports: ['small'],
   },
+  {
+    name: 'manual-assist-permissions',
+    scenario: 'manual-assist-permissions',
+    async runSteps(page) {
+      await openAssist(page);
+      await page.getByText('Some phones hide overlays').scrollIntoViewIfNeeded();
+    },
+    extraViewports: ['small'],
+  },
   ...[
-    'manual-assist-first-use',
     'manual-assist-keeps-seconds',
     'manual-assist-clocks-go-back',
     'manual-assist-offline',

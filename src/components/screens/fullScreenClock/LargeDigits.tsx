@@ -20,10 +20,12 @@ interface LargeDigitsProps {
 
 /** The seconds and their fraction come from one reading, so that they agree in a photograph. */
 export function LargeDigits({ zone, fontSize }: LargeDigitsProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, dark } = useAppTheme();
   const clock24 = useSetting('clock24');
   const { referenceEpochMs } = useClockReading(HUNDREDTH_OF_SECOND_MS);
   const offsetMin = zone.getOffsetMin(referenceEpochMs);
+  // Amber text has enough contrast only on the dark brand colour.
+  const fractionColor = dark ? colors.pipAccent : colors.onBrandVariant;
 
   function renderPart(pattern: string, sizeRatio: number, style: TextStyle): ReactElement {
     const size = fontSize * sizeRatio;
@@ -46,7 +48,7 @@ export function LargeDigits({ zone, fontSize }: LargeDigitsProps): ReactElement 
       style={styles.digits}
     >
       {renderPart(getDigitsPattern(clock24, 'seconds'), 1, { color: colors.onBrand })}
-      {renderPart('.SS', 0.48, { color: colors.pipAccent })}
+      {renderPart('.SS', 0.48, { color: fractionColor })}
       {!clock24 &&
         renderPart('a', 0.26, {
           color: colors.onBrandVariant,

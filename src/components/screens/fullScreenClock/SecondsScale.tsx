@@ -54,7 +54,7 @@ export function SecondsScale({ width, second }: SecondsScaleProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  scale: { flexDirection: 'row', alignItems: 'center', height: 32 },
+  scale: { flexDirection: 'row', alignItems: 'center', height: 32, marginBottom: 6 },
   cell: { flex: 1, alignItems: 'center' },
   tick: { borderRadius: 6 },
 });

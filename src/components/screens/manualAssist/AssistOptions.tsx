@@ -1,29 +1,56 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
 
-import { LinkButton } from '@/components/forms/LinkButton';
 import { SurfaceCard } from '@/components/layouts/SurfaceCard';
-import { RowContent } from '@/components/lists/RowContent';
+import { RowContent, type RowProps } from '@/components/lists/RowContent';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { ResetsSecondsRow } from '@/components/screens/settings/ResetsSecondsRow';
+import { useAppTheme } from '@/hooks/useAppTheme';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useOpenSystemPage } from '@/hooks/useOpenSystemPage';
 import { useOverlayPermission } from '@/hooks/useOverlayPermission';
+import { useTapFeedback } from '@/hooks/useTapFeedback';
+
+function PermissionRow({ onPress, ...rowProps }: RowProps & { onPress(): void }): ReactElement {
+  const { colors } = useAppTheme();
+  const handlePress = useTapFeedback(onPress);
+
+  return (
+    <TouchableRipple role="button" onPress={handlePress}>
+      <RowContent
+        {...rowProps}
+        control={
+          <Text variant="labelLarge" maxFontSizeMultiplier={1.3} style={{ color: colors.primary }}>
+            Allow
+          </Text>
+        }
+      />
+    </TouchableRipple>
+  );
+}
 
 export function AssistOptions(): ReactElement {
   const overlayPermission = useOverlayPermission();
+  const { permission: notificationPermission } = useNotificationPermission();
+  const openSystemPage = useOpenSystemPage();
 
   return (
     <SurfaceCard isFlush>
       <RowGroup>
         {!overlayPermission.isGranted && (
-          <RowContent
+          <PermissionRow
             icon="picture-in-picture-top-right-outline"
             title="Countdown overlay"
-            description="Show it over other apps"
-            control={
-              <View>
-                <LinkButton label="Allow" onPress={overlayPermission.openPermissionPage} />
-              </View>
-            }
+            description="Shows it over other apps"
+            onPress={overlayPermission.openPermissionPage}
+          />
+        )}
+        {(notificationPermission === 'denied' || notificationPermission === 'blocked') && (
+          <PermissionRow
+            icon="bell-outline"
+            title="Countdown notification"
+            description="Announces each new minute"
+            onPress={() => openSystemPage('notifications')}
           />
         )}
         <ResetsSecondsRow />

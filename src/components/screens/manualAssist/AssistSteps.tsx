@@ -35,12 +35,10 @@ function Step({ stepNumber, status, children }: StepProps): ReactElement {
         labelStyle={styles.stepNumber}
         style={{ backgroundColor: colors.primaryContainer }}
       />
-      <View style={styles.stepContent}>
-        <Text variant="bodyLarge" style={styles.stepText}>
-          {children}
-        </Text>
-        {status && <StatusChip {...status} />}
-      </View>
+      <Text variant="bodyLarge" style={styles.stepText}>
+        {children}
+      </Text>
+      {status && <StatusChip {...status} />}
     </View>
   );
 }
@@ -76,16 +74,8 @@ export function AssistSteps(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 10 },
-  step: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  step: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP },
   stepNumber: { fontFamily: FONT_FAMILY.bold, lineHeight: 26 },
-  stepContent: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 4,
-  },
-  stepText: { flexShrink: 1, fontSize: 15 },
+  stepText: { flexGrow: 1, flexShrink: 1, flexBasis: 120, fontSize: 15 },
   value: { fontFamily: FONT_FAMILY.bold },
 });

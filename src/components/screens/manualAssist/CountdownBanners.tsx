@@ -21,13 +21,6 @@ export function CountdownBanners({ state }: { state: CountingState }): ReactElem
 
   return (
     <>
-      {state.hasLaunchFailed && (
-        <NoticeBanner
-          tone="error"
-          title="Could not open the date settings"
-          body="Find “Date & time” in your phone’s Settings app. The countdown carries on."
-        />
-      )}
       {state.refreshFailure && (
         <LastSyncBanner failure={state.refreshFailure} onRetry={manualAssist.startAttempt} />
       )}

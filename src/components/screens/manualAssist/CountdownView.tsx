@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionButton } from '@/components/forms/ActionButton';
+import { NoticeBanner } from '@/components/layouts/NoticeBanner';
 import { SecondaryText } from '@/components/layouts/SecondaryText';
 import { GAP } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useScreenLock } from '@/hooks/useScreenLock';
 import type { CountingState } from '@/services/manualAssist/ManualAssistState';
 
@@ -22,26 +22,28 @@ const MAX_COMPACT_WINDOW_HEIGHT = 720;
 
 export function CountdownView({ state }: { state: CountingState }): ReactElement {
   const { manualAssist } = useServices();
-  const { permission, requestPermission } = useNotificationPermission();
   const { width, height } = useWindowDimensions();
 
   useScreenLock();
-
-  /** Where Settings hides the overlay, the notification is the only countdown. */
-  async function openDateSettings(): Promise<void> {
-    if (permission === 'undetermined') {
-      await requestPermission();
-    }
-    await manualAssist.openDateSettings();
-  }
 
   return (
     <AssistLayout
       isRefreshing={state.isRefreshing}
       footer={
-        <ActionButton icon="open-in-new" label="Open date settings" onPress={openDateSettings} />
+        <ActionButton
+          icon="open-in-new"
+          label="Open date settings"
+          onPress={manualAssist.openDateSettings}
+        />
       }
     >
+      {state.hasLaunchFailed && (
+        <NoticeBanner
+          tone="error"
+          title="Could not open the date settings"
+          body="Find “Date & time” in your phone’s Settings app. The countdown carries on."
+        />
+      )}
       <View style={[styles.countdown, width > height && styles.landscapeCountdown]}>
         <TargetTime />
         <CountdownDial size={height > MAX_COMPACT_WINDOW_HEIGHT ? DIAL_SIZE : COMPACT_DIAL_SIZE} />

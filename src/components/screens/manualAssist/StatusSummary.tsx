@@ -11,6 +11,7 @@ import { GUTTER, type Tone } from '@/constants/theme';
 import { DialFrame } from './DialFrame';
 
 const MAX_DIAL_SIZE = 200;
+const MIN_TALL_WINDOW_HEIGHT = 800;
 
 export interface StatusSummaryProps {
   icon: IconName;
@@ -28,7 +29,11 @@ export function StatusSummary({ icon, tone, title, body }: StatusSummaryProps): 
 
   return (
     <FadeInView
-      style={[styles.summary, isLandscape ? styles.row : { paddingVertical: height * 0.02 }]}
+      style={[
+        styles.summary,
+        isLandscape ? styles.row : styles.column,
+        height > MIN_TALL_WINDOW_HEIGHT && styles.tall,
+      ]}
     >
       <DialFrame size={dialSize} second={null}>
         <IconAvatar icon={icon} tone={tone} size={Math.round(dialSize * 0.56)} />
@@ -47,6 +52,8 @@ export function StatusSummary({ icon, tone, title, body }: StatusSummaryProps): 
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: GUTTER },
+  column: { padding: 8 },
+  tall: { paddingTop: 64 },
   row: { flexDirection: 'row' },
   text: { flexShrink: 1, maxWidth: '100%', gap: 4 },
   centeredText: { textAlign: 'center' },
