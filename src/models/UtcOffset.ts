@@ -42,6 +42,7 @@ export function parseUtcOffset(text: string): number | null {
 
 export const utcOffsetTextSchema = z
   .string()
-  .transform(parseUtcOffset)
+  .trim()
+  .transform((text) => (/^(utc|gmt|z)$/i.test(text) ? 0 : parseUtcOffset(text)))
   .pipe(z.number('Enter an offset such as +05:30 or −3'))
   .pipe(utcOffsetMinSchema);

@@ -44,8 +44,8 @@ export interface ZoneEntry {
   zoneId: string;
   city: string;
   country: string;
-  /** Large cities of the same country that share its rules. */
-  otherCities: string[];
+  /** The other city by which a search found this zone, such as "Mumbai" for Asia/Kolkata. */
+  matchedCity?: string;
   /** Unpacks the rules on the first call. */
   getZone(): DisplayZone;
 }

@@ -6,24 +6,50 @@ import type { ZoneChoice } from './getZoneChoice';
 import type { PhoneZoneComparison } from './TimeZoneService';
 import { areZonesEquivalent, getEquivalentZoneIds, getZone, hasZone } from './zoneDatabase';
 
-type Target = Pick<PhoneZoneComparison, 'phoneRules' | 'targetZoneId'>;
+type Target = Pick<PhoneZoneComparison, 'displayOffsetMin' | 'phoneRules' | 'targetZoneId'>;
 
-function findTarget(zoneId: string, systemSettings: SystemSettings, epochMs: number): Target {
+/**
+ * Returns `zoneId` or an equivalent zone for which the phone has the right offset in both seasons.
+ * Listing the equivalent zones unpacks a whole area, so `zoneId` is checked before that.
+ */
+function findUsableZoneId(
+  zoneId: string,
+  systemSettings: SystemSettings,
+  epochMs: number,
+): string | null {
   const zone = getZone(zoneId);
-  const phoneOffsetMin = systemSettings.getZoneOffsetMin(zoneId, epochMs);
-  if (phoneOffsetMin === zone.getOffsetMin(epochMs)) {
-    return { phoneRules: 'current', targetZoneId: zoneId };
-  }
-  // The phone's rules for an equivalent zone can be outdated too, in either season.
-  const equivalentZoneId = getEquivalentZoneIds(zoneId, epochMs).find((otherId) =>
+  const isUsable = (candidateId: string): boolean =>
     [epochMs, epochMs + YEAR_MS / 2].every(
       (instantMs) =>
-        systemSettings.getZoneOffsetMin(otherId, instantMs) === zone.getOffsetMin(instantMs),
-    ),
-  );
+        systemSettings.getZoneOffsetMin(candidateId, instantMs) === zone.getOffsetMin(instantMs),
+    );
+  return isUsable(zoneId) ? zoneId : (getEquivalentZoneIds(zoneId, epochMs).find(isUsable) ?? null);
+}
+
+function findZoneTarget(zoneId: string, systemSettings: SystemSettings, epochMs: number): Target {
+  const displayOffsetMin = getZone(zoneId).getOffsetMin(epochMs);
+  const phoneOffsetMin = systemSettings.getZoneOffsetMin(zoneId, epochMs);
+  if (phoneOffsetMin === displayOffsetMin) {
+    return { displayOffsetMin, phoneRules: 'current', targetZoneId: zoneId };
+  }
+  const usableZoneId = findUsableZoneId(zoneId, systemSettings, epochMs);
   return phoneOffsetMin === null
-    ? { phoneRules: 'missing', targetZoneId: equivalentZoneId ?? null }
-    : { phoneRules: 'outdated', targetZoneId: equivalentZoneId ?? zoneId };
+    ? { displayOffsetMin, phoneRules: 'missing', targetZoneId: usableZoneId }
+    : { displayOffsetMin, phoneRules: 'outdated', targetZoneId: usableZoneId ?? zoneId };
+}
+
+function findOffsetTarget(
+  offsetMin: number,
+  systemSettings: SystemSettings,
+  epochMs: number,
+): Target {
+  const fixedZoneId = getFixedZoneId(offsetMin);
+  const targetZoneId = fixedZoneId && findUsableZoneId(fixedZoneId, systemSettings, epochMs);
+  return {
+    displayOffsetMin: offsetMin,
+    phoneRules: targetZoneId ? 'current' : 'missing',
+    targetZoneId,
+  };
 }
 
 /** Returns null for a zone that the bundled database lacks, which leaves nothing to compare with. */
@@ -37,24 +63,20 @@ export function comparePhoneZone(
   }
   const phoneZoneId = systemSettings.getTimeZoneId();
   const phoneOffsetMin = systemSettings.getSystemOffsetMin(epochMs);
-  const displayOffsetMin =
-    choice.type === 'zone' ? getZone(choice.zoneId).getOffsetMin(epochMs) : choice.offsetMin;
-  const zoneId = choice.type === 'zone' ? choice.zoneId : getFixedZoneId(choice.offsetMin);
-  const target: Target =
-    zoneId === null
-      ? { phoneRules: 'missing', targetZoneId: null }
-      : findTarget(zoneId, systemSettings, epochMs);
+  const target =
+    choice.type === 'zone'
+      ? findZoneTarget(choice.zoneId, systemSettings, epochMs)
+      : findOffsetTarget(choice.offsetMin, systemSettings, epochMs);
   const isEquivalent =
-    zoneId !== null &&
-    phoneOffsetMin === displayOffsetMin &&
+    target.targetZoneId !== null &&
+    phoneOffsetMin === target.displayOffsetMin &&
     hasZone(phoneZoneId) &&
-    areZonesEquivalent(phoneZoneId, zoneId, epochMs);
+    areZonesEquivalent(phoneZoneId, target.targetZoneId, epochMs);
 
   return {
     ...target,
     phoneZoneId,
     phoneOffsetMin,
-    displayOffsetMin,
     isMatching: phoneZoneId === target.targetZoneId || isEquivalent,
     isAutoTimeZoneEnabled: systemSettings.isAutoTimeZoneEnabled(),
   };

@@ -10,11 +10,9 @@ export interface PhoneZoneController extends Pick<TimeZoneService, 'applyZone'> 
   updateComparison(): Promise<PhoneZoneComparison | null>;
 }
 
-function showsOutdatedTime(comparison: PhoneZoneComparison | null): boolean {
-  return (
-    comparison?.phoneRules === 'outdated' &&
-    comparison.phoneOffsetMin !== comparison.displayOffsetMin
-  );
+/** Returns true if the phone is in `zoneId` and has the wrong offset for it. */
+function usesOutdatedRules(comparison: PhoneZoneComparison | null, zoneId: string): boolean {
+  return comparison?.phoneRules === 'outdated' && comparison.phoneZoneId === zoneId;
 }
 
 /** Maintains `comparison` and `applyStatus` in `store`. */
@@ -31,15 +29,16 @@ export function createPhoneZoneController(
       systemSettings,
       referenceClock.getReading().referenceEpochMs,
     );
-    // In the `system` mode, nothing else explains why the app and the status bar disagree.
+    const { comparison: previous, displayZone, alert, applyStatus } = store.getState();
+    // Without an alert, nothing on the tabs explains why the app and the status bar disagree.
     const isNewDisagreement =
-      settings.getState().tzMode === 'system' &&
-      showsOutdatedTime(comparison) &&
-      !showsOutdatedTime(store.getState().comparison);
-    store.setState(({ alert }) => ({
+      usesOutdatedRules(comparison, displayZone.name) &&
+      !usesOutdatedRules(previous, displayZone.name);
+    store.setState({
       comparison,
       alert: alert ?? (isNewDisagreement ? 'phoneZone' : null),
-    }));
+      applyStatus: comparison?.targetZoneId === previous?.targetZoneId ? applyStatus : 'idle',
+    });
     return comparison;
   }
 

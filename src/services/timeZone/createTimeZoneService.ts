@@ -84,6 +84,12 @@ export function createTimeZoneService(dependencies: TimeZoneDependencies): TimeZ
     return outcome;
   }
 
+  function dismissAlert(): void {
+    // In any other mode, the issue only explained the fallback.
+    const isIssueCurrent = settings.getState().tzMode === 'location';
+    setState(isIssueCurrent ? { alert: null } : { alert: null, locationIssue: null });
+  }
+
   async function loadCatalog(): Promise<ZoneCatalog> {
     const { createZoneCatalog } = await import('./createZoneCatalog');
     catalog ??= createZoneCatalog(timer);
@@ -103,7 +109,7 @@ export function createTimeZoneService(dependencies: TimeZoneDependencies): TimeZ
     answerBorderQuestion: locator.answerBorderQuestion,
     applyZone: phoneZone.applyZone,
     disableAutoTimeZone,
-    dismissAlert: () => setState({ alert: null }),
+    dismissAlert,
     loadCatalog,
     getDatabaseVersion: async () => (await import('./zoneDatabase')).DATABASE_VERSION,
   };

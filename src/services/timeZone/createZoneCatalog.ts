@@ -24,6 +24,7 @@ const COUNTRY_ALIASES: Record<string, string[]> = {
   CI: ['Côte d’Ivoire'],
   CZ: ['Czech Republic'],
   GB: ['UK', 'Great Britain', 'England', 'Scotland', 'Wales', 'Northern Ireland'],
+  IN: ['New Delhi'],
   NL: ['Holland'],
   US: ['US', 'USA', 'United States of America'],
 };
@@ -34,59 +35,85 @@ const GROUPS_BY_ZONE_ID = new Map(
 );
 const LISTED_ZONE_IDS = new Set(['UTC', ...timeZonesNames]);
 
+interface CatalogItem {
+  entry: ZoneEntry;
+  keys: SearchKeys;
+  /** Up to four, and only for the most populous zone of a group. */
+  mainCities: string[];
+}
+
 function createEntry(zoneId: string): ZoneEntry {
-  const group = GROUPS_BY_ZONE_ID.get(zoneId);
-  const city = formatZoneName(zoneId);
-  const cityKey = normalizeName(city);
-  const mainCities = group?.name === zoneId ? group.mainCities : [];
   return {
     zoneId,
-    city,
-    country: zoneId === 'UTC' ? 'Coordinated Universal Time' : (group?.countryName ?? ''),
-    otherCities: mainCities.filter((name) => !normalizeName(name).startsWith(cityKey)),
+    city: formatZoneName(zoneId),
+    country: GROUPS_BY_ZONE_ID.get(zoneId)?.countryName ?? 'Coordinated Universal Time',
     getZone: () => getZone(zoneId),
   };
 }
 
-function getOtherNames({ zoneId, country }: ZoneEntry): string[] {
+function createItem(zoneId: string): CatalogItem {
+  const entry = createEntry(zoneId);
   const group = GROUPS_BY_ZONE_ID.get(zoneId);
   if (group === undefined) {
-    return [country];
+    return {
+      entry,
+      keys: createSearchKeys(entry.city, [entry.country, 'GMT'], ['Etc/UTC']),
+      mainCities: [],
+    };
   }
-  const formerIds = group.group.filter((otherId) => !LISTED_ZONE_IDS.has(otherId));
-  return [
-    zoneId,
-    country,
+  const isMainZone = group.name === zoneId;
+  const mainCities = isMainZone ? group.mainCities : [];
+  const formerIds = group.group.filter((otherId) => isMainZone && !LISTED_ZONE_IDS.has(otherId));
+  const otherNames = [
+    ...mainCities,
+    entry.country,
     ...(COUNTRY_ALIASES[group.countryCode] ?? []),
-    ...(group.name === zoneId ? [...group.mainCities, ...formerIds] : []),
-    group.alternativeName,
     group.abbreviation,
-    group.dstAbbreviation ?? '',
+    group.dstAbbreviation ?? group.abbreviation,
   ];
+  const keywords = [zoneId, ...formerIds, group.alternativeName];
+  return { entry, keys: createSearchKeys(entry.city, otherNames, keywords), mainCities };
+}
+
+function addMatchedCity({ entry, keys, mainCities }: CatalogItem, name: string): ZoneEntry {
+  const isExplained = keys.city.includes(name) || normalizeName(entry.country).includes(name);
+  return isExplained
+    ? entry
+    : { ...entry, matchedCity: mainCities.find((city) => normalizeName(city).startsWith(name)) };
 }
 
 export function createZoneCatalog(timer: Timer): ZoneCatalog {
   const items = [...LISTED_ZONE_IDS]
-    .map(createEntry)
-    .map((entry) => ({ entry, keys: createSearchKeys(entry.city, getOtherNames(entry)) }))
+    .map(createItem)
     .sort((first, second) => (first.keys.city < second.keys.city ? -1 : 1));
 
+  function findItems(getRank: (item: CatalogItem) => number): CatalogItem[] {
+    return items
+      .map((item) => ({ item, rank: getRank(item) }))
+      .filter(({ rank }) => rank !== NO_MATCH)
+      .map(({ item, rank }) => ({ item, rank, population: getPopulation(item.entry.zoneId) }))
+      .sort(
+        (first, second) =>
+          first.rank - second.rank ||
+          // A small island that is an alias of a large city's zone reports that city's population.
+          second.item.mainCities.length - first.item.mainCities.length ||
+          second.population - first.population,
+      )
+      .map(({ item }) => item);
+  }
+
   function searchZones(query: string, epochMs: number): ZoneEntry[] {
+    const rankOffset = createOffsetRanker(query);
+    if (rankOffset !== null) {
+      const matches = findItems(({ entry }) => rankOffset(entry.getZone().getOffsetMin(epochMs)));
+      return matches.map(({ entry }) => entry);
+    }
     const name = normalizeName(query);
     if (name === '') {
       return items.map(({ entry }) => entry);
     }
-    const rankOffset = createOffsetRanker(query);
     const rankName = createNameRanker(name);
-    const getRank = (entry: ZoneEntry, keys: SearchKeys): number =>
-      rankOffset ? rankOffset(entry.getZone().getOffsetMin(epochMs)) : rankName(keys);
-
-    return items
-      .map(({ entry, keys }) => ({ entry, rank: getRank(entry, keys) }))
-      .filter(({ rank }) => rank !== NO_MATCH)
-      .map((match) => ({ ...match, population: getPopulation(match.entry.zoneId) }))
-      .sort((first, second) => first.rank - second.rank || second.population - first.population)
-      .map(({ entry }) => entry);
+    return findItems(({ keys }) => rankName(keys)).map((item) => addMatchedCity(item, name));
   }
 
   function startPreloading(): Unsubscribe {

@@ -3,9 +3,9 @@ import { normalizeOffsetText, parseUtcOffset } from '@/models/UtcOffset';
 /** The normalised text by which one zone is found. */
 export interface SearchKeys {
   city: string;
-  /** Every name between bars: "|new york|united states|est|". */
+  /** The cities, countries and abbreviations between bars: "|new york|united states|est|". */
   names: string;
-  /** Every word after a space: " new york united states est". */
+  /** Each word of `names` and of the keywords after a space: " new york united states est". */
   words: string;
   /** Like `names`, without spaces. */
   compactNames: string;
@@ -32,18 +32,24 @@ export function normalizeName(text: string): string {
     .toLowerCase()
     .replace(/[^ -~]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter.normalize('NFKD'))
     .replace(/[\u0300-\u036f'‘’.]/g, '')
-    .replace(/[\s_/,&()|+\u2010-\u2015\u2212-]+/g, ' ')
+    .replace(/[\s_/,&()+\u2010-\u2015\u2212-]+/g, ' ')
     .replace(/\bsaint /g, 'st ')
     .trim();
 }
 
-export function createSearchKeys(city: string, otherNames: string[]): SearchKeys {
-  const normalizedNames = [city, ...otherNames].map(normalizeName);
-  const names = `|${normalizedNames.join('|')}|`;
+/** A match in `keywords` ranks below one in `city` or `otherNames`. */
+export function createSearchKeys(
+  city: string,
+  otherNames: string[],
+  keywords: string[],
+): SearchKeys {
+  const names = normalizeName(`|${[city, ...otherNames].join('|')}|`);
   return {
     city: normalizeName(city),
     names,
-    words: ` ${normalizedNames.join(' ').replace(/\bst /g, 'saint st ')}`,
+    words: (names + normalizeName(keywords.join(' ')))
+      .replace(/\|/g, ' ')
+      .replace(/ st /g, ' saint st '),
     compactNames: names.replace(/ /g, ''),
   };
 }

@@ -56,15 +56,24 @@ export function areZonesEquivalent(firstId: string, secondId: string, epochMs: n
   );
 }
 
-/** Returns the equivalent zones of the same area, or fixed ones: aliases first, then by population. */
+/**
+ * Returns the equivalent zones of the same area, and fixed ones. Aliases come first, then zones of
+ * the same country, then the others by population.
+ */
 export function getEquivalentZoneIds(zoneId: string, epochMs: number): string[] {
+  const rules = getRules(zoneId);
   const areaPrefix = `${zoneId.split('/')[0]}/`;
-  const history = getRules(zoneId).untils.join();
   const zoneIds = moment.tz
     .names()
     .filter((otherId) => otherId.startsWith(areaPrefix) || otherId.startsWith('Etc/GMT'))
     .filter((otherId) => otherId !== zoneId && areZonesEquivalent(zoneId, otherId, epochMs))
     .sort((firstId, secondId) => getPopulation(secondId) - getPopulation(firstId));
-  const aliasIds = zoneIds.filter((otherId) => getRules(otherId).untils.join() === history);
-  return [...new Set([...aliasIds, ...zoneIds])];
+  const aliasIds = zoneIds.filter((otherId) =>
+    getRules(otherId).untils.every((untilMs, index) => untilMs === rules.untils[index]),
+  );
+  const countryZoneIds = rules
+    .countries()
+    .flatMap((code) => moment.tz.zonesForCountry(code, false));
+  const sameCountryIds = zoneIds.filter((otherId) => countryZoneIds.includes(otherId));
+  return [...new Set([...aliasIds, ...sameCountryIds, ...zoneIds])];
 }

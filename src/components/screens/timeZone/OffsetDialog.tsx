@@ -1,16 +1,21 @@
 import type { ReactElement } from 'react';
+import { Text } from 'react-native-paper';
 
 import { InputDialog } from '@/components/modals/InputDialog';
 import { UTC_OFFSET_MIN_LIMIT } from '@/constants/limits';
+import { MINUTE_MS } from '@/constants/time';
+import { useClockReading } from '@/hooks/useClockReading';
 import { useSaveSettings } from '@/hooks/useSaveSettings';
+import { useSetting } from '@/hooks/useSetting';
 import { utcOffsetTextSchema } from '@/models/UtcOffset';
-import { formatUtcOffset } from '@/utils/formatTime';
+import { NO_VALUE } from '@/utils/formatDuration';
+import { formatAtOffset, formatUtcOffset, getTimePattern } from '@/utils/formatTime';
 
 function formatInputText(offsetMin: number): string {
   return formatUtcOffset(offsetMin).replace('UTC', '');
 }
 
-const PRESETS = [-300, 0, 330, 480].map(formatInputText).map((text) => ({ label: text, text }));
+const PRESETS = [-300, 0, 330].map(formatInputText).map((text) => ({ label: text, text }));
 
 interface OffsetDialogProps {
   initialOffsetMin: number;
@@ -19,6 +24,14 @@ interface OffsetDialogProps {
 
 export function OffsetDialog({ initialOffsetMin, onDismiss }: OffsetDialogProps): ReactElement {
   const saveSettings = useSaveSettings();
+  const clock24 = useSetting('clock24');
+  const { referenceEpochMs } = useClockReading(MINUTE_MS);
+
+  function formatPreview(offsetMin: number | undefined): string {
+    return offsetMin === undefined
+      ? NO_VALUE
+      : formatAtOffset(referenceEpochMs, offsetMin, getTimePattern(clock24));
+  }
 
   return (
     <InputDialog
@@ -31,6 +44,9 @@ export function OffsetDialog({ initialOffsetMin, onDismiss }: OffsetDialogProps)
       initialText={formatInputText(initialOffsetMin)}
       presets={PRESETS}
       schema={utcOffsetTextSchema}
+      renderDetails={(offsetMin) => (
+        <Text variant="titleMedium">Time at this offset: {formatPreview(offsetMin)}</Text>
+      )}
       onSave={(tzOffsetMin) => saveSettings({ tzMode: 'offset', tzOffsetMin })}
       onDismiss={onDismiss}
     />

@@ -24,7 +24,8 @@ export function ZonePickerScreen(): ReactElement {
         <ContentColumn style={styles.searchColumn}>
           <Searchbar
             aria-label="Search zones"
-            placeholder="City, country or offset"
+            placeholder="City, country, CET or +5"
+            placeholderTextColor={colors.onSurfaceVariant}
             clearAccessibilityLabel="Clear search"
             value={query}
             onChangeText={setQuery}
@@ -32,7 +33,7 @@ export function ZonePickerScreen(): ReactElement {
             autoComplete="off"
             autoCorrect={false}
             style={[styles.searchBar, { backgroundColor: colors.surface }]}
-            inputStyle={styles.searchInput}
+            inputStyle={[styles.searchInput, { color: colors.onSurface }]}
           />
         </ContentColumn>
       </View>

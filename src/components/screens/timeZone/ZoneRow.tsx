@@ -26,7 +26,8 @@ export function ZoneRow({ entry, epochMs, isSelected, onSelect }: ZoneRowProps):
   const { fontScale } = useWindowDimensions();
   const clock24 = useSetting('clock24');
   const handlePress = useTapFeedback(() => onSelect(entry.zoneId));
-  const { city, country, otherCities } = entry;
+  const { city, country, matchedCity } = entry;
+  const placeText = matchedCity === undefined ? country : `${country} · ${matchedCity}`;
   const zone = entry.getZone();
   const timeText = formatAtOffset(epochMs, zone.getOffsetMin(epochMs), getTimePattern(clock24));
   const offsetText = formatZoneOffset(zone, epochMs);
@@ -34,10 +35,10 @@ export function ZoneRow({ entry, epochMs, isSelected, onSelect }: ZoneRowProps):
   return (
     <TouchableRipple
       role="button"
-      aria-label={`${city}, ${country}, ${timeText}, ${offsetText}`}
+      aria-label={`${city}, ${placeText}, ${timeText}, ${offsetText}`}
       aria-selected={isSelected}
       onPress={handlePress}
-      style={isSelected && { backgroundColor: colors.primaryContainer }}
+      style={isSelected && { backgroundColor: colors.surfaceVariant }}
     >
       <View style={styles.row}>
         <View style={[styles.names, { flexBasis: MIN_NAMES_WIDTH * fontScale }]}>
@@ -47,9 +48,7 @@ export function ZoneRow({ entry, epochMs, isSelected, onSelect }: ZoneRowProps):
             </Text>
             {isSelected && <Icon source="check-circle" size={18} color={colors.primary} />}
           </View>
-          <SecondaryText variant="bodySmall" numberOfLines={1}>
-            {otherCities.length > 0 ? `${country} · ${otherCities.join(', ')}` : country}
-          </SecondaryText>
+          <SecondaryText variant="bodySmall">{placeText}</SecondaryText>
         </View>
         <View style={styles.time}>
           <Text variant="titleMedium">{timeText}</Text>

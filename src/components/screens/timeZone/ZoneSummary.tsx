@@ -15,6 +15,8 @@ export function ZoneSummary(): ReactElement {
   const { colors } = useAppTheme();
   const { zone, formatInZone, formatTime } = useTimeFormat();
   const { referenceEpochMs } = useClockReading(MINUTE_MS);
+  const name = formatZoneName(zone.name);
+  const offsetText = formatZoneOffset(zone, referenceEpochMs);
   const headlineStyle = [styles.text, { color: colors.onBrand }];
   const detailStyle = [styles.text, { color: colors.onBrandVariant }];
 
@@ -23,7 +25,7 @@ export function ZoneSummary(): ReactElement {
       <SectionLabel isOnBrand>Time in Sixpip</SectionLabel>
       <View style={styles.row}>
         <Text variant="headlineMedium" style={headlineStyle}>
-          {formatZoneName(zone.name)}
+          {name}
         </Text>
         <Text variant="headlineMedium" style={headlineStyle}>
           {formatTime(referenceEpochMs)}
@@ -31,7 +33,7 @@ export function ZoneSummary(): ReactElement {
       </View>
       <View style={[styles.row, styles.details, { borderColor: colors.brandOutline }]}>
         <Text variant="bodyMedium" style={detailStyle}>
-          {formatZoneOffset(zone, referenceEpochMs)}
+          {offsetText === name ? 'Fixed offset' : offsetText}
         </Text>
         <Text variant="bodyMedium" style={detailStyle}>
           {formatInZone(referenceEpochMs, 'EEE, d MMM')}

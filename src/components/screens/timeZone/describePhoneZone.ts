@@ -20,11 +20,8 @@ function formatZone(zoneId: string, offsetMin: number): string {
 }
 
 /** Returns a sentence and a space if the target is not the display zone, or else no text. */
-function explainSubstitute(
-  { phoneRules, zoneName, tzMode }: PhoneZoneFacts,
-  target: string,
-): string {
-  if (phoneRules === 'current' || tzMode === 'offset') {
+function explainSubstitute({ phoneRules, zoneName }: PhoneZoneFacts, target: string): string {
+  if (phoneRules === 'current') {
     return '';
   }
   const city = formatZoneName(zoneName);
@@ -89,7 +86,8 @@ function describeMatch(facts: PhoneZoneFacts, target: string): ZoneNoticeContent
   const { tzMode, applyStatus, phoneZoneId, phoneOffsetMin } = facts;
   const explanation = phoneZoneId === target ? explainSubstitute(facts, target) : '';
   const phoneText = formatZone(phoneZoneId, phoneOffsetMin);
-  const actionLabels: ZoneActionLabel[] = tzMode === 'location' ? ['Choose a zone'] : [];
+  const actionLabels: ZoneActionLabel[] =
+    tzMode === 'location' || tzMode === 'zone' ? ['Choose a zone'] : [];
 
   if (applyStatus === 'applied') {
     return {

@@ -43,7 +43,7 @@ export const LOCATION_NOTICES: Record<LocationIssue['type'], ZoneNoticeContent> 
     tone: 'warning',
     icon: 'map-marker-question-outline',
     title: 'You are near a time zone border',
-    body: 'Nothing changes until you say which side you are on.',
+    body: 'Which side are you on? Nothing changes until you choose.',
     actionLabels: ['Choose your side'],
   },
 };
