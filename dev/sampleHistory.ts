@@ -104,7 +104,7 @@ export function createSampleHistory({
   }
 
   const events = Array.from({ length: eventCount }, simulateSync);
-  const startEpochMs = endEpochMs - (events.at(-1)?.at ?? 0);
+  const startEpochMs = Math.round(endEpochMs) - (events.at(-1)?.at ?? 0);
   return events.map((event) => ({ ...event, at: Math.round(startEpochMs + event.at) }));
 }
 

@@ -20,10 +20,7 @@ test.each([
     { missingCorrectionCount: 1 },
     'Drift per day needs 1 more correction, at least 1 h after the last.',
   ],
-  [
-    { driftPerDayMs: -60_000, medianDriftPpm: 11 },
-    'Drift per day also counts sudden jumps of the clock.',
-  ],
+  [{ driftPerDayMs: -60_000, medianDriftPpm: 11 }, 'Drift per day also counts sudden jumps.'],
   [{ driftPerDayMs: 60_000, medianDriftPpm: 690 }, null],
   [{ driftPerDayMs: 960, medianDriftPpm: 11 }, null],
 ])('explains drift per day in root mode for %j', (figures, expectedText) => {

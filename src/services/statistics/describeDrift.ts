@@ -42,6 +42,6 @@ export function explainDriftPerDay(
   }
   const plausiblePpm = Math.max(MAX_OSCILLATOR_PPM, 2 * Math.abs(medianDriftPpm ?? 0));
   return Math.abs(driftPerDayMs) > plausiblePpm * PPM * DAY_MS
-    ? 'Drift per day also counts sudden jumps of the clock.'
+    ? 'Drift per day also counts sudden jumps.'
     : null;
 }

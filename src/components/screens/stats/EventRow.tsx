@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', justifyContent: 'space-between', columnGap: 8 },
   wrapping: { flexWrap: 'wrap' },
   time: { fontSize: 15 },
-  source: { flex: 1 },
+  source: { flex: 1, minWidth: 0 },
   result: { maxWidth: '50%', textAlign: 'right', fontFamily: FONT_FAMILY.semiBold },
 });
