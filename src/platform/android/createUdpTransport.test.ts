@@ -45,14 +45,14 @@ describe('createUdpTransport', () => {
     },
   );
 
-  it('moves the offset by half a clock tick when the JS thread is blocked for 100 ms', async () => {
+  it('moves the offset by 0.25 ms when the JS thread is blocked for 100 ms', async () => {
     const { queryServer } = setUpTransport();
     const unblocked = await queryServer('192.0.2.1');
     nativeModule.eventDelayMs = 100;
 
     const blocked = await queryServer('192.0.2.1');
 
-    expect(blocked.offsetMs - unblocked.offsetMs).toBe(-0.5);
+    expect(blocked.offsetMs - unblocked.offsetMs).toBe(-0.25);
   });
 
   it('passes a datagram to the native module synchronously', async () => {

@@ -67,10 +67,10 @@ export async function collectSamples(
 
     const { stepCount, wallClockAtBootMs } = wallClock.readState();
     if (stepCount === match.request.stepCount) {
-      // The arrival is no later than the end of its wall clock tick, nor than this callback.
-      const tickEndMs =
-        datagram.receivedAtWallClockMs + clock.wallClockResolutionMs - wallClockAtBootMs;
-      recordReply(match.request, match.packet, Math.min(tickEndMs, handledAtMs));
+      // t4 is the middle of the wall clock tick in which the reply arrived, but not in the future.
+      const arrivedAtMs =
+        datagram.receivedAtWallClockMs + clock.wallClockResolutionMs / 2 - wallClockAtBootMs;
+      recordReply(match.request, match.packet, Math.min(arrivedAtMs, handledAtMs));
     } else {
       match.request.outcome = { status: 'lost' };
       failureCause = 'clockStepped';
