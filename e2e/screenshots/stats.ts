@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { defineScreenshots } from '../support/defineScreenshots';
 import { dragTouch, startTouchDrag } from '../support/dragTouch';
@@ -28,8 +28,15 @@ function scrollToRows(page: Page) {
   return page.getByRole('heading', { name: 'Today' }).evaluate((day) => day.scrollIntoView());
 }
 
-function openMenu(page: Page) {
-  return pressButton(page, 'More options');
+async function openMenu(page: Page) {
+  await pressButton(page, 'More options');
+  // Paper focuses the first item once the menu has stopped moving.
+  await expect(page.getByRole('menuitem').first()).toBeFocused();
+}
+
+async function openClearDialog(page: Page) {
+  await page.getByRole('menuitem', { name: 'Clear all' }).click();
+  await page.getByText('Clear all history?').waitFor();
 }
 
 async function failExport(page: Page) {
@@ -85,7 +92,7 @@ defineScreenshots([
   {
     name: 'stats-clear-all',
     scenario: 'stats-week',
-    runSteps: openStats(openMenu, (page) => page.getByText('Clear all').click()),
+    runSteps: openStats(openMenu, openClearDialog),
   },
   { name: 'stats-export-error', scenario: 'stats-week', runSteps: openStats(failExport) },
   { name: 'stats-partial-error', scenario: 'stats-week', runSteps: openStats(failSecondRead) },
