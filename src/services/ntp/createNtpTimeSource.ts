@@ -8,7 +8,7 @@ import { createMeasurement } from './createMeasurement';
 import { createServerRegistry } from './createServerRegistry';
 import { createWallClockTracker } from './createWallClockTracker';
 import { getIpFamily } from './ipAddress';
-import { getSamples, type NtpRequest } from './NtpRequest';
+import { getSamples } from './NtpRequest';
 import { MAX_REQUESTS_PER_ADDRESS } from './planNextAction';
 import { PROTOCOL_RULES } from './protocolRules';
 import type { NtpPlatform, QueryContext } from './QueryContext';
@@ -46,7 +46,7 @@ export function createNtpTimeSource(platform: NtpPlatform): TimeSource {
     onProgress?: (progress: QueryProgress) => void,
   ): Promise<TimeMeasurement> {
     const context = await prepareQuery(host, timeoutMs);
-    const ips = await resolveAddresses(context);
+    const { ips, blockedIps } = await resolveAddresses(context);
     const plannedRequestCount = Math.min(
       PROTOCOL_RULES[protocol].requestCount,
       ips.length * MAX_REQUESTS_PER_ADDRESS,
@@ -65,8 +65,11 @@ export function createNtpTimeSource(platform: NtpPlatform): TimeSource {
       plannedRequestCount,
       onSample: reportProgress,
     });
+    // Kisses must not reduce a pool to one trusted address. sntp trusts one address in any case.
+    const askedIps = [...requests.map(({ ip }) => ip), ...(protocol === 'sntp' ? [] : blockedIps)];
     const { wallClockAtBootMs } = context.wallClock.readState();
-    const measurement = createConfirmedMeasurement(requests, protocol, wallClockAtBootMs);
+    const samples = getSamples(requests);
+    const measurement = createConfirmedMeasurement(samples, askedIps, protocol, wallClockAtBootMs);
     if (measurement.ip !== context.server.host) {
       registry.recordGoodIp(context.server, measurement.ip);
     }
@@ -76,22 +79,21 @@ export function createNtpTimeSource(platform: NtpPlatform): TimeSource {
   return { query };
 }
 
-/** Throws a `badReply` error unless enough of the queried addresses support the result. */
+/** Throws a `badReply` error unless enough of `askedIps` support the result. */
 function createConfirmedMeasurement(
-  requests: readonly NtpRequest[],
+  samples: readonly Sample[],
+  askedIps: readonly string[],
   protocol: Protocol,
   wallClockAtBootMs: number,
 ): TimeMeasurement {
-  const selection = selectSamples(getSamples(requests));
+  const selection = selectSamples(samples);
   if (!selection.isMajority) {
     throw createBadReplyError('noMajority');
   }
   const measurement = createMeasurement(selection.samples, protocol, wallClockAtBootMs);
 
   // Silence in the other IP family is no evidence: that family may have no connectivity.
-  const familyIps = requests
-    .map((request) => request.ip)
-    .filter((ip) => getIpFamily(ip) === getIpFamily(measurement.ip));
+  const familyIps = askedIps.filter((ip) => getIpFamily(ip) === getIpFamily(measurement.ip));
   const isUnconfirmed =
     selection.responderCount === 1 &&
     new Set(familyIps).size >= MIN_ADDRESS_COUNT_FOR_CONFIRMATION &&

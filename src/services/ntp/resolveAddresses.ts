@@ -7,8 +7,15 @@ import { raceTimeout } from './raceTimeout';
 
 const MAX_ADDRESS_COUNT = 4;
 
-/** Returns the one to four IP addresses that the query uses, or throws a `TimeSourceError`. */
-export async function resolveAddresses(context: QueryContext): Promise<string[]> {
+interface ResolvedAddresses {
+  /** The one to four addresses that the query uses. */
+  ips: string[];
+  /** The addresses left out because of an earlier kiss. */
+  blockedIps: string[];
+}
+
+/** Throws a `TimeSourceError` if the server has no usable address. */
+export async function resolveAddresses(context: QueryContext): Promise<ResolvedAddresses> {
   const { registry, server } = context;
   const ips = ipaddr.isValid(server.host) ? [server.host] : await lookUpHost(context);
   const backoffsMs = ips.map((ip) => registry.getRemainingBackoffMs(ip, server.port));
@@ -16,7 +23,10 @@ export async function resolveAddresses(context: QueryContext): Promise<string[]>
   if (usableIps.length === 0) {
     throw createBackoffError(Math.min(...backoffsMs));
   }
-  return interleaveFamilies(usableIps).slice(0, MAX_ADDRESS_COUNT);
+  return {
+    ips: interleaveFamilies(usableIps).slice(0, MAX_ADDRESS_COUNT),
+    blockedIps: ips.filter((ip) => !usableIps.includes(ip)),
+  };
 }
 
 /** A wrong clock can make DNSSEC and private DNS fail or hang, hence the last good address. */

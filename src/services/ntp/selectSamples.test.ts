@@ -58,6 +58,15 @@ describe('a lone responder', () => {
     });
   });
 
+  it('may not report a large offset while the other addresses are in back-off', async () => {
+    const { network, runQuery } = createNtpClient();
+    network.queueBehaviors({}, { response: 'RATE' }, { response: 'RATE' }, { response: 'RATE' });
+    await runQuery('ntp');
+    network.configureServer('192.0.2.1', { offsetMs: 355_000 });
+
+    await expect(runQuery('ntp')).rejects.toThrow('Only one server answered');
+  });
+
   it('of three addresses may report 1 s', async () => {
     const { offsetMs } = await queryLoneResponder(['192.0.2.2', '192.0.2.3'], 1000);
 
