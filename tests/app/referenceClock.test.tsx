@@ -100,7 +100,7 @@ describe('the full-screen clock', () => {
 
     act(() => phone.appLifecycle.setForeground(false));
     await advanceTimeTo('16:32:50');
-    act(() => phone.appLifecycle.setForeground(true));
+    await act(async () => phone.appLifecycle.setForeground(true));
 
     expect(screen.getByText('±375 ms · synced 2 h ago')).toBeOnTheScreen();
   });

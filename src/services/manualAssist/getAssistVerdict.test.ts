@@ -23,6 +23,7 @@ test.each([
   ['off with automatic time on', { isAutoTimeEnabled: true }, 'autoTimeEnabled'],
   ['off with no step', { clockStepMs: 0 }, 'unchanged'],
   ['under 2 s off with no step', { offsetMs: 1500, clockStepMs: 0 }, 'smallStepIgnored'],
+  ['42 s ahead with no step', { offsetMs: -42_000, clockStepMs: 0 }, 'unchangedOrSecondsKept'],
   ['a minute off', { offsetMs: -59_700 }, 'wrongEntry'],
   ['off after a step of whole minutes', { offsetMs: 18_000, clockStepMs: -60_012 }, 'secondsKept'],
 ])('a clock that is %s (%j) has the verdict %s', (_description, changes, expected) => {

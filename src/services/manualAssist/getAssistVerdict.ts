@@ -6,6 +6,7 @@ export type AssistVerdict =
   | 'autoTimeEnabled'
   | 'smallStepIgnored'
   | 'unchanged'
+  | 'unchangedOrSecondsKept'
   | 'wrongEntry'
   | 'secondsKept'
   | 'mistimed';
@@ -46,8 +47,13 @@ export function getAssistVerdict({
   if (isAutoTimeEnabled) {
     return 'autoTimeEnabled';
   }
+  if (clockStepMs === 0 && errorMs < MIN_ACCEPTED_STEP_MS) {
+    return 'smallStepIgnored';
+  }
   if (clockStepMs === 0) {
-    return errorMs < MIN_ACCEPTED_STEP_MS ? 'smallStepIgnored' : 'unchanged';
+    // OK changes nothing on a phone that keeps its seconds and already shows the target minute.
+    const showedTargetMinute = resetsSeconds && offsetMs < 0 && errorMs < MINUTE_MS;
+    return showedTargetMinute ? 'unchangedOrSecondsKept' : 'unchanged';
   }
   if (errorMs > MAX_TIMING_ERROR_MS) {
     return 'wrongEntry';

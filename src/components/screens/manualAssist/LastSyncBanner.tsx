@@ -25,7 +25,7 @@ export function LastSyncBanner({ failure, onRetry }: LastSyncBannerProps): React
       tone="warning"
       icon="cloud-off-outline"
       title={failure.message}
-      body={`Using your last sync, ${ageText}. It is still right to within ${boundText}.`}
+      body={`Using your sync from ${ageText}. It is still right to within ${boundText}.`}
       actions={[{ label: 'Check again', onPress: onRetry }]}
     />
   );

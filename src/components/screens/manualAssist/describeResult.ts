@@ -9,6 +9,8 @@ const RETRY_ADVICE: Record<Exclude<AssistVerdict, 'done'>, string> = {
   smallStepIgnored:
     'Android can ignore a change of under 2 s. Set a wrong time first, then try again.',
   unchanged: 'The clock was not changed.',
+  unchangedOrSecondsKept:
+    'The clock was not changed. If you pressed OK, your phone keeps its seconds: turn off “Device resets seconds”.',
   wrongEntry: 'Check the date, the hour and the minute that you enter.',
   secondsKept:
     'Your phone seems to keep its seconds. Turn off “Device resets seconds” and try again.',
