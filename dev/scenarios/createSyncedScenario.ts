@@ -21,7 +21,7 @@ export function createSyncedScenario({ offsetMs, ...scenario }: SyncedScenarioOp
       await scenario.arrangePhone?.(phone);
     },
     async arrangeApp(session) {
-      await session.services.sync.runSync({ type: 'syncNow' });
+      await session.services.runBackgroundTask('interval');
       session.trueTime.skipForward(12 * MINUTE_MS);
       await scenario.arrangeApp?.(session);
     },

@@ -50,5 +50,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: { borderRadius: RADIUS },
   // With the chip's border and padding, these make a 48 by 48 touch target.
-  label: { marginVertical: 13, minWidth: 30, textAlign: 'center' },
+  label: {
+    marginVertical: 13,
+    marginLeft: 6,
+    marginRight: 6,
+    minWidth: 34,
+    fontSize: 13,
+    textAlign: 'center',
+  },
 });

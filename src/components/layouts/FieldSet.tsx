@@ -23,14 +23,7 @@ export function FieldSet({ legend, children }: FieldSetProps): ReactElement {
       >
         {legend}
       </Text>
-      <View
-        style={[
-          styles.body,
-          { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
-        ]}
-      >
-        {children}
-      </View>
+      <View style={[styles.body, { borderColor: colors.outlineVariant }]}>{children}</View>
     </View>
   );
 }
@@ -42,7 +35,6 @@ const styles = StyleSheet.create({
     marginLeft: 10,
     marginBottom: -10,
     paddingHorizontal: 7,
-    borderRadius: 8,
   },
   body: { borderWidth: 1, borderRadius: RADIUS, paddingTop: 8, overflow: 'hidden' },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
 import { type Preset, PresetChips } from '@/components/forms/PresetChips';
@@ -40,11 +41,17 @@ export function InputDialog<Value>({
   const { control, formState, handleSubmit, setValue, trigger } = useTextForm(schema, initialText);
   const typedText = useWatch({ control, name: 'text' });
 
-  const submitForm = handleSubmit(async ({ text: value }) => {
+  async function saveValue({ text: value }: { text: Value }): Promise<void> {
     if (await onSave(value)) {
       onDismiss();
     }
-  });
+  }
+
+  function submitForm(): void {
+    // On a small phone, the keyboard leaves no room for a message about the input or the write.
+    Keyboard.dismiss();
+    void handleSubmit(saveValue)();
+  }
 
   return (
     <AppDialog

@@ -7,6 +7,7 @@ import { FadeInView } from '@/components/layouts/FadeInView';
 import { Hero } from '@/components/layouts/Hero';
 import { GUTTER } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 import { ClockFace } from './ClockFace';
 
@@ -20,8 +21,9 @@ export function ClockLayout({ children }: PropsWithChildren): ReactElement {
   const { colors } = useAppTheme();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
 
-  if (width > height) {
+  if (isLandscape) {
     const availableHeight = height - insets.top - insets.bottom - LANDSCAPE_RESERVED_HEIGHT;
     return (
       <View style={styles.landscape}>

@@ -29,7 +29,7 @@ export function BackgroundRunBanners(): ReactElement | null {
           tone="primary"
           icon="battery-clock-outline"
           title="Background runs may be late"
-          body="Battery optimisation delays them. Find Sixpip under All apps and turn it off."
+          body="Battery optimisation can delay them. Turn it off for Sixpip, under All apps."
           actions={[
             {
               label: 'Open battery settings',
