@@ -7,7 +7,7 @@ const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
-  // Turns off gateway discovery and Bonjour advertising.
+  // Turns off DHCP discovery and Bonjour advertising.
   EXPO_UNSTABLE_HEADLESS: '1',
   // Metro cannot serve a lazy chunk from outside the project directory, where `src/` is.
   EXPO_NO_METRO_LAZY: '1',
@@ -20,7 +20,10 @@ export function spawnExpo(args: string[], environment: Record<string, string> = 
     require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'),
     path.join(PROJECT_DIRECTORY, 'public', 'canvaskit.wasm'),
   );
-  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args, PROJECT_DIRECTORY], {
+  // Expo listens on the first address of `localhost`, which can otherwise be ::1.
+  const nodeArgs = ['--dns-result-order=ipv4first', require.resolve('expo/bin/cli'), ...args];
+  return spawn(process.execPath, nodeArgs, {
+    cwd: PROJECT_DIRECTORY,
     env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
     stdio: ['ignore', 'inherit', 'inherit'],
   });

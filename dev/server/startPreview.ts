@@ -5,7 +5,7 @@ import { startLoopbackNetwork } from '@dev/relay/startLoopbackNetwork';
 import { startRelay } from '@dev/relay/startRelay';
 
 import { parsePreviewOptions } from './parsePreviewOptions';
-import { findFreePort, isPortInUse, waitForListener } from './ports';
+import { findFreePort, isPortInUse, PREVIEW_ADDRESS, waitForListener } from './ports';
 import { spawnExpo } from './spawnExpo';
 
 async function startNetwork(isLive: boolean): Promise<RelayNetwork> {
@@ -29,7 +29,7 @@ async function startPreview(): Promise<void> {
     );
   }
 
-  const origins = ['localhost', '127.0.0.1', '[::1]'].map((host) => `http://${host}:${port}`);
+  const origins = [PREVIEW_ADDRESS, 'localhost'].map((host) => `http://${host}:${port}`);
   const relay = await startRelay(await startNetwork(isLive), origins);
   const expo = spawnExpo(['start', '--web', '--localhost', '--port', String(port)], {
     EXPO_PUBLIC_RELAY_URL: relay.url,
@@ -40,7 +40,7 @@ async function startPreview(): Promise<void> {
   }
 
   await waitForListener(port);
-  console.log(`\nSixpip preview: http://localhost:${port}`);
+  console.log(`\nSixpip preview: http://${PREVIEW_ADDRESS}:${port}`);
   console.log(
     isLive
       ? 'Live: each sync uses real DNS and sends UDP to the server in Settings.'
