@@ -30,6 +30,7 @@ function getIcuOffsetMin(zoneId: string, epochMs: number): number | null {
 export class FakeSystemSettings implements SystemSettings {
   /** Simulates outdated rules: a fixed offset for a zone ID, or null for an ID that is missing. */
   readonly zoneOffsetOverrides = new Map<string, number | null>();
+  zoneDataVersion = '2025c';
   uses24HourFormat = true;
   autoTime = false;
   autoTimeZone = false;
@@ -61,6 +62,10 @@ export class FakeSystemSettings implements SystemSettings {
   getZoneOffsetMin(zoneId: string, epochMs: number): number | null {
     const override = this.zoneOffsetOverrides.get(zoneId);
     return override === undefined ? getIcuOffsetMin(zoneId, epochMs) : override;
+  }
+
+  getZoneDataVersion(): string {
+    return this.zoneDataVersion;
   }
 
   is24HourFormat(): boolean {

@@ -32,7 +32,6 @@ const SCREEN_STATES = [
   'no-play-services',
   'root',
   'root-prompt',
-  'root-failed',
   'root-alias',
 ];
 
@@ -53,6 +52,14 @@ defineScreenshots([
     scenario: 'time-zone-border',
     extraViewports: ['small'],
     runSteps: openTimeZone,
+  },
+  {
+    name: 'time-zone-root-failed',
+    scenario: 'time-zone-root-failed',
+    async runSteps(page) {
+      await page.getByText('Could not set your phone’s zone').waitFor();
+      await openTimeZone(page);
+    },
   },
   { name: 'time-zone-banner-clock', scenario: 'time-zone-travel' },
   {

@@ -10,6 +10,8 @@ export interface SystemSettings {
   getSystemOffsetMin(epochMs: number): number;
   /** The offset of `zoneId` at `epochMs` by the phone's rules, or null if the phone lacks that ID. */
   getZoneOffsetMin(zoneId: string, epochMs: number): number | null;
+  /** The IANA release of the phone's zone rules, such as "2025b". */
+  getZoneDataVersion(): string;
   is24HourFormat(): boolean;
   isAutoTimeEnabled(): boolean;
   isAutoTimeZoneEnabled(): boolean;

@@ -37,6 +37,15 @@ test('the Time zone screen shows the database version', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the Time zone screen shows the phone’s version when that is newer', async () => {
+  const phone = createTravellingPhone();
+  phone.systemSettings.zoneDataVersion = '2099a';
+
+  await openTimeZoneScreen(phone);
+
+  expect(screen.getByLabelText(/^Zone rules, Your phone’s, .*, 2099a$/)).toBeOnTheScreen();
+});
+
 test('outdated phone rules are reported beside the right time', async () => {
   const phone = createTravellingPhone();
   phone.systemSettings.setTimeZoneId('Asia/Almaty');

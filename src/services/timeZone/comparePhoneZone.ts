@@ -3,8 +3,15 @@ import type { SystemSettings } from '@/platform/SystemSettings';
 
 import { getFixedZoneId } from './getFixedZoneId';
 import type { ZoneChoice } from './getZoneChoice';
+import { preferNewerRules } from './preferNewerRules';
 import type { PhoneZoneComparison } from './TimeZoneService';
-import { areZonesEquivalent, getEquivalentZoneIds, getZone, hasZone } from './zoneDatabase';
+import {
+  areZonesEquivalent,
+  DATABASE_VERSION,
+  getEquivalentZoneIds,
+  getZone,
+  hasZone,
+} from './zoneDatabase';
 
 type Target = Pick<PhoneZoneComparison, 'displayOffsetMin' | 'phoneRules' | 'targetZoneId'>;
 
@@ -27,7 +34,8 @@ function findUsableZoneId(
 }
 
 function findZoneTarget(zoneId: string, systemSettings: SystemSettings, epochMs: number): Target {
-  const displayOffsetMin = getZone(zoneId).getOffsetMin(epochMs);
+  const zone = preferNewerRules(getZone(zoneId), DATABASE_VERSION, systemSettings);
+  const displayOffsetMin = zone.getOffsetMin(epochMs);
   const phoneOffsetMin = systemSettings.getZoneOffsetMin(zoneId, epochMs);
   if (phoneOffsetMin === displayOffsetMin) {
     return { displayOffsetMin, phoneRules: 'current', targetZoneId: zoneId };

@@ -6,6 +6,7 @@ import { createPersistedStore } from '@/services/storage/createPersistedStore';
 import { formatUtcOffset } from '@/utils/formatTime';
 
 import { getZoneChoice } from './getZoneChoice';
+import { preferNewerRules } from './preferNewerRules';
 import type { TimeZoneDependencies } from './TimeZoneDependencies';
 import type * as ZoneDatabase from './zoneDatabase';
 
@@ -20,6 +21,7 @@ export interface DisplayZoneResolver {
 const CACHED_YEAR_COUNT = 5;
 
 const ruleCacheSchema = z.object({
+  version: z.string(),
   zoneId: z.string().nullable(),
   periods: z.array(
     z.object({
@@ -70,7 +72,7 @@ function createRuleCache(
     offsetMin: zone.getOffsetMin(startMs),
     abbreviation: zone.getAbbreviation(startMs),
   }));
-  return { zoneId, periods };
+  return { version: database.DATABASE_VERSION, zoneId, periods };
 }
 
 /** Takes a zone's rules from the first source that has them: the database, the cache, the phone. */
@@ -83,7 +85,7 @@ export function createDisplayZoneResolver({
     storage: keyValueStorage,
     key: 'zoneRules',
     fieldSchemas: ruleCacheSchema.shape,
-    defaults: { zoneId: null, periods: [] },
+    defaults: { version: '', zoneId: null, periods: [] },
   });
   let database: typeof ZoneDatabase | null = null;
   let displayZone: DisplayZone | null = null;
@@ -96,7 +98,7 @@ export function createDisplayZoneResolver({
     }
     const { zoneId } = choice;
     if (database?.hasZone(zoneId)) {
-      return database.getZone(zoneId);
+      return preferNewerRules(database.getZone(zoneId), database.DATABASE_VERSION, systemSettings);
     }
     const phoneZone = createOffsetZone(zoneId, (epochMs) =>
       zoneId === phoneZoneId
@@ -105,7 +107,9 @@ export function createDisplayZoneResolver({
           systemSettings.getSystemOffsetMin(epochMs)),
     );
     const cache = ruleCache.getState();
-    return cache.zoneId === zoneId ? createCachedZone(cache.periods, phoneZone) : phoneZone;
+    return cache.zoneId === zoneId
+      ? preferNewerRules(createCachedZone(cache.periods, phoneZone), cache.version, systemSettings)
+      : phoneZone;
   }
 
   function getDisplayZone(): DisplayZone {

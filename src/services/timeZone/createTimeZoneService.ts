@@ -92,7 +92,7 @@ export function createTimeZoneService(dependencies: TimeZoneDependencies): TimeZ
 
   async function loadCatalog(): Promise<ZoneCatalog> {
     const { createZoneCatalog } = await import('./createZoneCatalog');
-    catalog ??= createZoneCatalog(timer);
+    catalog ??= createZoneCatalog(platform);
     return catalog;
   }
 

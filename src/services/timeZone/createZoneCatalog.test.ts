@@ -1,12 +1,12 @@
-import { FakeTimer } from '@dev/fakes/FakeTimer';
+import { createFakePlatform } from '@dev/fakes/createFakePlatform';
 
 import { createZoneCatalog } from './createZoneCatalog';
 
 const WINTER_MS = Date.parse('2027-01-15T12:00:00Z');
 const SUMMER_MS = Date.parse('2027-07-15T12:00:00Z');
 
-const timer = new FakeTimer();
-const catalog = createZoneCatalog(timer);
+const { systemSettings, timer } = createFakePlatform();
+const catalog = createZoneCatalog({ systemSettings, timer });
 
 function searchZoneIds(query: string, epochMs = WINTER_MS) {
   return catalog.searchZones(query, epochMs).map((entry) => entry.zoneId);

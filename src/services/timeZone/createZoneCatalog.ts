@@ -1,10 +1,14 @@
 // This module holds the zone names. Start-up code must reach it only with `import()`.
 import { rawTimeZones, timeZonesNames } from '@vvo/tzdb';
 
-import type { CancelTimeout, Timer } from '@/platform/Timer';
+import type { DisplayZone } from '@/models/DisplayZone';
+import type { Platform } from '@/platform/Platform';
+import type { SystemSettings } from '@/platform/SystemSettings';
+import type { CancelTimeout } from '@/platform/Timer';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 import { formatZoneName } from '@/utils/formatZone';
 
+import { preferNewerRules } from './preferNewerRules';
 import {
   createNameRanker,
   createOffsetRanker,
@@ -14,7 +18,7 @@ import {
   type SearchKeys,
 } from './searchRanks';
 import type { ZoneCatalog, ZoneEntry } from './TimeZoneService';
-import { getPopulation, getZone } from './zoneDatabase';
+import { DATABASE_VERSION, getPopulation, getZone } from './zoneDatabase';
 
 const PRELOAD_BATCH_SIZE = 10;
 
@@ -42,17 +46,18 @@ interface CatalogItem {
   mainCities: string[];
 }
 
-function createEntry(zoneId: string): ZoneEntry {
+function createEntry(zoneId: string, systemSettings: SystemSettings): ZoneEntry {
+  let zone: DisplayZone | undefined;
   return {
     zoneId,
     city: formatZoneName(zoneId),
     country: GROUPS_BY_ZONE_ID.get(zoneId)?.countryName ?? 'Coordinated Universal Time',
-    getZone: () => getZone(zoneId),
+    getZone: () => (zone ??= preferNewerRules(getZone(zoneId), DATABASE_VERSION, systemSettings)),
   };
 }
 
-function createItem(zoneId: string): CatalogItem {
-  const entry = createEntry(zoneId);
+function createItem(entry: ZoneEntry): CatalogItem {
+  const { zoneId } = entry;
   const group = GROUPS_BY_ZONE_ID.get(zoneId);
   if (group === undefined) {
     return {
@@ -82,8 +87,13 @@ function addMatchedCity({ entry, keys, mainCities }: CatalogItem, name: string):
     : { ...entry, matchedCity: mainCities.find((city) => normalizeName(city).startsWith(name)) };
 }
 
-export function createZoneCatalog(timer: Timer): ZoneCatalog {
+export function createZoneCatalog({
+  systemSettings,
+  timer,
+}: Pick<Platform, 'systemSettings' | 'timer'>): ZoneCatalog {
+  const getEntry = (zoneId: string): ZoneEntry => createEntry(zoneId, systemSettings);
   const items = [...LISTED_ZONE_IDS]
+    .map(getEntry)
     .map(createItem)
     .sort((first, second) => (first.keys.city < second.keys.city ? -1 : 1));
 
@@ -105,7 +115,10 @@ export function createZoneCatalog(timer: Timer): ZoneCatalog {
   function searchZones(query: string, epochMs: number): ZoneEntry[] {
     const rankOffset = createOffsetRanker(query);
     if (rankOffset !== null) {
-      const matches = findItems(({ entry }) => rankOffset(entry.getZone().getOffsetMin(epochMs)));
+      // This uses only the bundled rules: asking the phone about every zone would be too slow.
+      const matches = findItems(({ entry }) =>
+        rankOffset(getZone(entry.zoneId).getOffsetMin(epochMs)),
+      );
       return matches.map(({ entry }) => entry);
     }
     const name = normalizeName(query);
@@ -133,5 +146,5 @@ export function createZoneCatalog(timer: Timer): ZoneCatalog {
     return () => cancelTimeout();
   }
 
-  return { getEntry: createEntry, searchZones, startPreloading };
+  return { getEntry, searchZones, startPreloading };
 }

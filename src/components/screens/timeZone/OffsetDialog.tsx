@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 
 import { InputDialog } from '@/components/modals/InputDialog';
-import { UTC_OFFSET_MIN_LIMIT } from '@/constants/limits';
 import { MINUTE_MS } from '@/constants/time';
 import { useClockReading } from '@/hooks/useClockReading';
 import { useSaveSettings } from '@/hooks/useSaveSettings';
@@ -36,9 +35,9 @@ export function OffsetDialog({ initialOffsetMin, onDismiss }: OffsetDialogProps)
   return (
     <InputDialog
       title="Custom offset"
-      subtitle="How far ahead of or behind UTC to show the time."
+      subtitle="Hours ahead of or behind UTC."
       label="Offset from UTC"
-      hint={`From ${UTC_OFFSET_MIN_LIMIT.rangeText}`}
+      hint="For example +5:45, −3 or 9.5"
       // No Android number pad has both signs and a colon. This keyboard does, with a row of digits.
       keyboardType="visible-password"
       initialText={formatInputText(initialOffsetMin)}

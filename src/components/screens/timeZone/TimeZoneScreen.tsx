@@ -3,22 +3,20 @@ import { type ReactElement, useEffect } from 'react';
 import { ScrollScreen } from '@/components/layouts/ScrollScreen';
 import { SurfaceCard } from '@/components/layouts/SurfaceCard';
 import { RowGroup } from '@/components/lists/RowGroup';
-import { ValueRow } from '@/components/lists/ValueRow';
 import { AppHeader } from '@/components/navigation/AppHeader';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSetting } from '@/hooks/useSetting';
-import { useZoneDatabaseVersion } from '@/hooks/useZoneDatabaseVersion';
 
 import { AutoTimeZoneBanner } from './AutoTimeZoneBanner';
 import { LastLocationRow } from './LastLocationRow';
 import { ZoneModeCards } from './ZoneModeCards';
+import { ZoneRulesRow } from './ZoneRulesRow';
 import { ZoneStatus } from './ZoneStatus';
 import { ZoneSummary } from './ZoneSummary';
 
 export function TimeZoneScreen(): ReactElement {
   const { timeZone } = useServices();
   const tzMode = useSetting('tzMode');
-  const databaseVersion = useZoneDatabaseVersion();
 
   useEffect(() => {
     void timeZone.checkLocationPermission();
@@ -35,12 +33,7 @@ export function TimeZoneScreen(): ReactElement {
       <SurfaceCard isFlush>
         <RowGroup>
           {tzMode === 'location' && <LastLocationRow />}
-          <ValueRow
-            icon="database-clock-outline"
-            title="Zone rules"
-            description="Built-in IANA tz database"
-            value={databaseVersion}
-          />
+          <ZoneRulesRow />
         </RowGroup>
       </SurfaceCard>
     </ScrollScreen>
