@@ -51,6 +51,7 @@ export function createSystemSettings(): SystemSettings {
     getTimeZoneId: () => SystemSettingsModule.getTimeZoneId(),
     getSystemOffsetMin: (epochMs) => SystemSettingsModule.getSystemOffsetMs(epochMs) / MINUTE_MS,
     getZoneOffsetMin,
+    getZoneDataVersion: () => SystemSettingsModule.getZoneDataVersion(),
     is24HourFormat: () => SystemSettingsModule.is24HourFormat(),
     isAutoTimeEnabled: () => SystemSettingsModule.isAutoTimeEnabled(),
     isAutoTimeZoneEnabled: () => SystemSettingsModule.isAutoTimeZoneEnabled(),
