@@ -45,13 +45,19 @@ function isNotificationKind(identifier: string): identifier is NotificationKind 
 }
 
 async function getPermission(): Promise<PermissionStatus> {
+  // The user can switch off the alert channel alone, which leaves the permission granted.
+  const alertChannel = await Notifications.getNotificationChannelAsync(ALERT_CHANNEL.id);
+  if (alertChannel?.importance === Notifications.AndroidImportance.NONE) {
+    return 'blocked';
+  }
   return toPermissionStatus(await Notifications.getPermissionsAsync());
 }
 
 async function requestPermission(): Promise<PermissionStatus> {
   // Expo documents that the Android 13 prompt does not appear until a channel exists.
   await Notifications.setNotificationChannelAsync(ALERT_CHANNEL.id, ALERT_CHANNEL.settings);
-  return toPermissionStatus(await Notifications.requestPermissionsAsync());
+  await Notifications.requestPermissionsAsync();
+  return getPermission();
 }
 
 async function showNotification(
