@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { canRequestPermission } from '@/platform/PermissionStatus';
 import type { RootAccess } from '@/services/root/RootShell';
 
-import { useNotificationPermission } from './useNotificationPermission';
 import { useRootAccess } from './useRootAccess';
 import { useSaveSettings } from './useSaveSettings';
 
@@ -18,9 +18,8 @@ interface FirstLaunch {
 
 /** The steps of first launch: probe for root, choose a server, then ask about notifications. */
 export function useFirstLaunch(): FirstLaunch {
-  const { rootShell } = useServices();
+  const { platform, rootShell } = useServices();
   const { access, isProbing, probeRoot } = useRootAccess();
-  const { permission, requestPermission } = useNotificationPermission();
   const saveSettings = useSaveSettings();
   const [isAskingForNotifications, setIsAskingForNotifications] = useState(false);
 
@@ -32,7 +31,7 @@ export function useFirstLaunch(): FirstLaunch {
   }, [rootShell]);
 
   async function submitServer(server: string): Promise<void> {
-    const canAsk = permission !== 'granted' && permission !== 'blocked';
+    const canAsk = canRequestPermission(await platform.notifier.getPermission());
     const mode = access === 'granted' ? 'root' : 'rootless';
     const isSaved = await saveSettings({ server, mode, firstLaunchCompleted: !canAsk });
     setIsAskingForNotifications(isSaved && canAsk);
@@ -41,7 +40,7 @@ export function useFirstLaunch(): FirstLaunch {
   async function answerNotificationQuestion(isAccepted: boolean): Promise<void> {
     setIsAskingForNotifications(false);
     if (isAccepted) {
-      await requestPermission();
+      await platform.notifier.requestPermission();
     }
     await saveSettings({ firstLaunchCompleted: true });
   }

@@ -167,3 +167,12 @@ test.each<[string, (session: Session) => unknown]>([
 
   expect(session.phone.pipPlayer.getSoundedPips()).toEqual([]);
 });
+
+test('requests the notification permission that a fresh install reports as denied', async () => {
+  const { manualAssist, phone } = await openAssistSession();
+  phone.notifier.permission = 'denied';
+
+  await manualAssist.openDateSettings();
+
+  expect(phone.notifier.permission).toBe('granted');
+});

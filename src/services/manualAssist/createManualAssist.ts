@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { canRequestPermission } from '@/platform/PermissionStatus';
 import type { Platform } from '@/platform/Platform';
 import type { PipSignal, ReleasePips } from '@/services/pips/createPipSignal';
 import type { ReadonlyStore } from '@/services/ReadonlyStore';
@@ -151,7 +152,7 @@ export function createManualAssist(dependencies: ManualAssistDependencies): Manu
 
   async function openDateSettings(): Promise<void> {
     // Where Settings hides the overlay, the notification is the only countdown.
-    if ((await notifier.getPermission()) === 'undetermined') {
+    if (canRequestPermission(await notifier.getPermission())) {
       await notifier.requestPermission();
     }
     if (store.getState().phase !== 'counting') {

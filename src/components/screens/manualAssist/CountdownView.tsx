@@ -6,6 +6,7 @@ import { NoticeBanner } from '@/components/layouts/NoticeBanner';
 import { SecondaryText } from '@/components/layouts/SecondaryText';
 import { GAP } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useScreenLock } from '@/hooks/useScreenLock';
 import type { CountingState } from '@/services/manualAssist/ManualAssistState';
 
@@ -22,7 +23,8 @@ const MAX_COMPACT_WINDOW_HEIGHT = 720;
 
 export function CountdownView({ state }: { state: CountingState }): ReactElement {
   const { manualAssist } = useServices();
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
 
   useScreenLock();
 
@@ -44,7 +46,7 @@ export function CountdownView({ state }: { state: CountingState }): ReactElement
           body="Find “Date & time” in your phone’s Settings app. The countdown carries on."
         />
       )}
-      <View style={[styles.countdown, width > height && styles.landscapeCountdown]}>
+      <View style={[styles.countdown, isLandscape && styles.landscapeCountdown]}>
         <TargetTime />
         <CountdownDial size={height > MAX_COMPACT_WINDOW_HEIGHT ? DIAL_SIZE : COMPACT_DIAL_SIZE} />
       </View>

@@ -7,6 +7,7 @@ import { IconAvatar } from '@/components/layouts/IconAvatar';
 import { SecondaryText } from '@/components/layouts/SecondaryText';
 import type { IconName } from '@/constants/icons';
 import { GUTTER, type Tone } from '@/constants/theme';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 import { DialFrame } from './DialFrame';
 
@@ -22,9 +23,9 @@ export interface StatusSummaryProps {
 
 /** The top of each state that has no countdown. */
 export function StatusSummary({ icon, tone, title, body }: StatusSummaryProps): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const dialSize = Math.round(Math.min(MAX_DIAL_SIZE, height * 0.24));
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const textStyle = !isLandscape && styles.centeredText;
 
   return (
