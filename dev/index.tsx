@@ -26,4 +26,10 @@ async function loadPage(): Promise<ReactElement> {
   return loadPhonePage(scenarioName);
 }
 
-void loadPage().then((page) => registerRootComponent(() => page));
+loadPage().then(
+  (page) => registerRootComponent(() => page),
+  (error: Error) => {
+    document.body.textContent = `The preview could not start. ${error.message}`;
+    throw error;
+  },
+);
