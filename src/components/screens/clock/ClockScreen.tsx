@@ -5,7 +5,7 @@ import { SyncFailureBanner } from '@/components/clock/SyncFailureBanner';
 import { AppHeader } from '@/components/navigation/AppHeader';
 import { HeaderAction } from '@/components/navigation/HeaderAction';
 import { OverflowMenu } from '@/components/navigation/OverflowMenu';
-import { TimeZoneBanner } from '@/components/screens/timeZone/TimeZoneBanner';
+import { TimeZoneBanner } from '@/components/timeZone/TimeZoneBanner';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useClockActions } from '@/hooks/useClockActions';
 import { useServerInfo } from '@/hooks/useServerInfo';

@@ -4,7 +4,7 @@ import { Text, TouchableRipple } from 'react-native-paper';
 import { SurfaceCard } from '@/components/layouts/SurfaceCard';
 import { RowContent, type RowProps } from '@/components/lists/RowContent';
 import { RowGroup } from '@/components/lists/RowGroup';
-import { ResetsSecondsRow } from '@/components/screens/settings/ResetsSecondsRow';
+import { ResetsSecondsRow } from '@/components/settings/ResetsSecondsRow';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useOpenSystemPage } from '@/hooks/useOpenSystemPage';

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { DialFrame } from '@/components/clock/DialFrame';
 import { SecondaryText } from '@/components/layouts/SecondaryText';
 import { MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useAssistTarget } from '@/hooks/useAssistTarget';
-
-import { DialFrame } from './DialFrame';
 
 /** With less time than this, a user cannot reach the time picker and enter the target. */
 const MIN_ENTRY_TIME_S = 15;

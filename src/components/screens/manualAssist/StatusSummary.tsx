@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { DialFrame } from '@/components/clock/DialFrame';
 import { FadeInView } from '@/components/layouts/FadeInView';
 import { IconAvatar } from '@/components/layouts/IconAvatar';
 import { SecondaryText } from '@/components/layouts/SecondaryText';
 import type { IconName } from '@/constants/icons';
 import { GUTTER, type Tone } from '@/constants/theme';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
-
-import { DialFrame } from './DialFrame';
 
 const MAX_DIAL_SIZE = 200;
 const MIN_TALL_WINDOW_HEIGHT = 800;

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { DialogRow } from '@/components/lists/DialogRow';
 import { ChoiceDialog, type ChoiceDialogProps } from '@/components/modals/ChoiceDialog';
 import type { IconName } from '@/constants/icons';
-
-import { DialogRow } from './DialogRow';
 
 interface ChoiceRowProps<Value extends string> extends Omit<ChoiceDialogProps<Value>, 'onDismiss'> {
   icon: IconName;

@@ -1,14 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
 import { NoticeBanner } from '@/components/layouts/NoticeBanner';
+import { DialogRow } from '@/components/lists/DialogRow';
 import { ChoiceDialog } from '@/components/modals/ChoiceDialog';
 import { ROOT_UNAVAILABLE_MESSAGES } from '@/constants/rootAccess';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSaveSettings } from '@/hooks/useSaveSettings';
 import { useSetting } from '@/hooks/useSetting';
 import type { SyncMode } from '@/models/Settings';
-
-import { DialogRow } from './DialogRow';
 
 const MODE_TITLES: Record<SyncMode, string> = { root: 'Root', rootless: 'Rootless' };
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { DialogRow } from '@/components/lists/DialogRow';
 import { InputDialog } from '@/components/modals/InputDialog';
+import { PoolAdviceBanner } from '@/components/settings/PoolAdviceBanner';
 import { SERVER_FIELD_PROPS, SERVER_PRESETS } from '@/constants/servers';
 import { useSaveSettings } from '@/hooks/useSaveSettings';
 import { useSetting } from '@/hooks/useSetting';
 import { settingsSchema } from '@/models/Settings';
 
-import { DialogRow } from './DialogRow';
-import { PoolAdviceBanner } from './PoolAdviceBanner';
 import { ServerTest } from './ServerTest';
 
 const PRESETS = SERVER_PRESETS.map(({ name, server }) => ({ label: name, text: server }));

@@ -5,18 +5,18 @@ import { ScrollScreen } from '@/components/layouts/ScrollScreen';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { SwitchRow } from '@/components/lists/SwitchRow';
 import { AppHeader } from '@/components/navigation/AppHeader';
-import { NotificationPermissionBanner } from '@/components/screens/sync/NotificationPermissionBanner';
-import { TimeZoneBanner } from '@/components/screens/timeZone/TimeZoneBanner';
-import { TimeZoneRow } from '@/components/screens/timeZone/TimeZoneRow';
+import { IntervalRow, ThresholdRow, TimeoutRow } from '@/components/settings/durationRows';
+import { NotificationPermissionBanner } from '@/components/settings/NotificationPermissionBanner';
+import { ResetsSecondsRow } from '@/components/settings/ResetsSecondsRow';
+import { TimeZoneBanner } from '@/components/timeZone/TimeZoneBanner';
 import { useHasRoot } from '@/hooks/useHasRoot';
 import { useSetting } from '@/hooks/useSetting';
 
 import { AboutRows } from './AboutRows';
 import { ClockFormatRow, ProtocolRow, SchemeRow, StatusLineRow } from './choiceRows';
-import { IntervalRow, ThresholdRow, TimeoutRow } from './durationRows';
 import { ModeRow } from './ModeRow';
-import { ResetsSecondsRow } from './ResetsSecondsRow';
 import { ServerRow } from './ServerRow';
+import { TimeZoneRow } from './TimeZoneRow';
 
 export function SettingsScreen(): ReactElement {
   const hasRoot = useHasRoot();

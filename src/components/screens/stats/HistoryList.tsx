@@ -13,8 +13,8 @@ import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { type HistoryState, PAGE_SIZE } from '@/services/statistics/createSyncHistory';
 import { groupEventsByDay, type HistoryItem } from '@/services/statistics/groupEventsByDay';
 
+import { ChartCard } from './ChartCard';
 import { EventRow } from './EventRow';
-import { OffsetCard } from './OffsetCard';
 import { StatisticsCard } from './StatisticsCard';
 
 /** Midnight falls on a multiple of this in every zone. */
@@ -71,7 +71,7 @@ export function HistoryList({ status, events }: HistoryState): ReactElement {
           ) : (
             <>
               <StatisticsCard events={allEvents} />
-              <OffsetCard events={allEvents} nowEpochMs={chartEndEpochMs} />
+              <ChartCard events={allEvents} nowEpochMs={chartEndEpochMs} />
             </>
           )}
         </ContentColumn>

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { NoticeBanner } from '@/components/layouts/NoticeBanner';
+import { NotificationPermissionBanner } from '@/components/settings/NotificationPermissionBanner';
 import { useHasRoot } from '@/hooks/useHasRoot';
 import { useOpenSystemPage } from '@/hooks/useOpenSystemPage';
 import { useSetting } from '@/hooks/useSetting';
 import { useSystemFlag } from '@/hooks/useSystemFlag';
-
-import { NotificationPermissionBanner } from './NotificationPermissionBanner';
 
 /** Names each system setting that hinders background runs, while any such run is enabled. */
 export function BackgroundRunBanners(): ReactElement | null {

@@ -8,7 +8,7 @@ import { SurfaceCard } from '@/components/layouts/SurfaceCard';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { SwitchRow } from '@/components/lists/SwitchRow';
 import { AppHeader } from '@/components/navigation/AppHeader';
-import { IntervalRow } from '@/components/screens/settings/durationRows';
+import { IntervalRow } from '@/components/settings/durationRows';
 import { useHasRoot } from '@/hooks/useHasRoot';
 import { useSync } from '@/hooks/useSync';
 

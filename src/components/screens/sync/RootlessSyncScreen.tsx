@@ -6,7 +6,7 @@ import { SurfaceCard } from '@/components/layouts/SurfaceCard';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { SwitchRow } from '@/components/lists/SwitchRow';
 import { AppHeader } from '@/components/navigation/AppHeader';
-import { IntervalRow, ThresholdRow } from '@/components/screens/settings/durationRows';
+import { IntervalRow, ThresholdRow } from '@/components/settings/durationRows';
 
 import { AutoTimeBanner } from './AutoTimeBanner';
 import { BackgroundRunBanners } from './BackgroundRunBanners';

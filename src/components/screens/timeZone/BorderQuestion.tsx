@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { SurfaceCard } from '@/components/layouts/SurfaceCard';
 import { RowGroup } from '@/components/lists/RowGroup';
+import { LOCATION_NOTICES } from '@/components/timeZone/locationNotices';
+import { ZoneNotice } from '@/components/timeZone/ZoneNotice';
 import { MINUTE_MS } from '@/constants/time';
 import { useServices } from '@/contexts/ServicesContext';
 import { useClockReading } from '@/hooks/useClockReading';
 import { useZoneCatalog } from '@/hooks/useZoneCatalog';
 
-import { LOCATION_NOTICES } from './locationNotices';
-import { ZoneNotice } from './ZoneNotice';
 import { ZoneRow } from './ZoneRow';
 
 export function BorderQuestion({ zoneIds }: { zoneIds: string[] }): ReactElement {

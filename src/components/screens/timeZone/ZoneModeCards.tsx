@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { RadioCardGroup } from '@/components/forms/RadioCardGroup';
+import { ZONE_MODES } from '@/constants/zoneModes';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSaveSettings } from '@/hooks/useSaveSettings';
@@ -9,7 +10,6 @@ import { useTimeZoneState } from '@/hooks/useTimeZoneState';
 import { type Settings, settingsSchema } from '@/models/Settings';
 
 import { OffsetDialog } from './OffsetDialog';
-import { ZONE_MODES } from './zoneModes';
 
 export function ZoneModeCards(): ReactElement {
   const { timeZone, referenceClock } = useServices();

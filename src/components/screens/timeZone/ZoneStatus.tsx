@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 import { ActivityIndicator, Text } from 'react-native-paper';
 
 import { SurfaceCard } from '@/components/layouts/SurfaceCard';
+import { LOCATION_NOTICES } from '@/components/timeZone/locationNotices';
+import { usePhoneZoneNotice } from '@/components/timeZone/usePhoneZoneNotice';
+import { ZoneNotice } from '@/components/timeZone/ZoneNotice';
 import { GAP } from '@/constants/theme';
 import { useTimeZoneState } from '@/hooks/useTimeZoneState';
 
 import { BorderQuestion } from './BorderQuestion';
-import { LOCATION_NOTICES } from './locationNotices';
-import { usePhoneZoneNotice } from './usePhoneZoneNotice';
-import { ZoneNotice } from './ZoneNotice';
 
 /** Shows the first unfinished step: finding the zone, then setting the phone to it. */
 export function ZoneStatus(): ReactElement | null {

@@ -1,5 +1,6 @@
-import type { IconName } from '@/constants/icons';
 import type { Settings } from '@/models/Settings';
+
+import type { IconName } from './icons';
 
 export const ZONE_MODES: Record<Settings['tzMode'], { title: string; icon: IconName }> = {
   system: { title: 'Follow system', icon: 'earth' },

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import type { RowProps } from '@/components/lists/RowContent';
-import { ValueRow } from '@/components/lists/ValueRow';
+import type { RowProps } from './RowContent';
+import { ValueRow } from './ValueRow';
 
 interface DialogRowProps extends RowProps {
   value: string;

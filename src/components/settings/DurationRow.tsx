@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { DialogRow } from '@/components/lists/DialogRow';
 import { InputDialog } from '@/components/modals/InputDialog';
 import type { IconName } from '@/constants/icons';
 import { useSaveSettings } from '@/hooks/useSaveSettings';
 import { useSetting } from '@/hooks/useSetting';
 import { DURATION_INPUTS, type DurationSettingKey } from '@/models/durationInputs';
 import { formatExactDuration } from '@/utils/formatDuration';
-
-import { DialogRow } from './DialogRow';
 
 interface DurationRowProps {
   settingKey: DurationSettingKey;

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 
 import { ValueRow } from '@/components/lists/ValueRow';
 import { MINUTE_MS } from '@/constants/time';
+import { ZONE_MODES } from '@/constants/zoneModes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useClockReading } from '@/hooks/useClockReading';
 import { useSetting } from '@/hooks/useSetting';
 import { useTimeZoneState } from '@/hooks/useTimeZoneState';
 import { formatUtcOffset } from '@/utils/formatTime';
-
-import { ZONE_MODES } from './zoneModes';
 
 export function TimeZoneRow(): ReactElement {
   const navigation = useAppNavigation();

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SecondsDial } from '@/components/clock/SecondsDial';
+import { SecondsDial } from './SecondsDial';
 
 interface DialFrameProps {
   size: number;

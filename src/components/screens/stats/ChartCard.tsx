@@ -12,16 +12,16 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import type { SyncEvent } from '@/models/SyncEvent';
 import { getOffsetSeries } from '@/services/statistics/offsetSeries';
 
-interface OffsetCardProps {
+interface ChartCardProps {
   /** Null until the whole history is loaded. */
   events: readonly SyncEvent[] | null;
   nowEpochMs: number;
 }
 
-export const OffsetCard = memo(function OffsetCard({
+export const ChartCard = memo(function ChartCard({
   events,
   nowEpochMs,
-}: OffsetCardProps): ReactElement {
+}: ChartCardProps): ReactElement {
   const { colors } = useAppTheme();
   const [selectedRange, setSelectedRange] = useState(DAY_RANGE);
   const range = useDeferredValue(selectedRange);
