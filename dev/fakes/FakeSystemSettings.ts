@@ -35,6 +35,7 @@ export class FakeSystemSettings implements SystemSettings {
   autoTime = false;
   autoTimeZone = false;
   batteryOptimization = false;
+  hibernation = false;
   /** Whether the time picker sets the seconds to zero, as stock Android does. */
   resetsSeconds = true;
   /** The page in front of the app, if any. */
@@ -82,6 +83,10 @@ export class FakeSystemSettings implements SystemSettings {
 
   isBatteryOptimizationEnabled(): boolean {
     return this.batteryOptimization;
+  }
+
+  isHibernationEnabled(): boolean {
+    return this.hibernation;
   }
 
   async openPage(page: SystemSettingsPage): Promise<void> {
