@@ -7,6 +7,7 @@ import {
   LOCAL_MODULE_NAMES,
   MODULES_DIRECTORY,
   readKotlinContract,
+  readKotlinSources,
   readTypeScriptContract,
 } from './readLocalModules';
 import { dependencies } from '../../package.json';
@@ -43,5 +44,12 @@ describe('autolinking', () => {
 describe('the local modules', () => {
   it.each(LOCAL_MODULE_NAMES)('%s declares one contract in Kotlin and TypeScript', (name) => {
     expect(readKotlinContract(name)).toEqual(readTypeScriptContract(name));
+  });
+
+  // Without the arrow, the lambda fits two overloads of Coroutine and does not compile.
+  it('write the parameter arrow in every Coroutine lambda', () => {
+    const lines = LOCAL_MODULE_NAMES.flatMap(readKotlinSources).join('\n').split('\n');
+
+    expect(lines.filter((line) => / Coroutine \{/.test(line) && !line.includes('->'))).toEqual([]);
   });
 });

@@ -21,7 +21,7 @@ export const LOCAL_MODULE_NAMES = readdirSync(MODULES_DIRECTORY, { withFileTypes
 const KOTLIN_FUNCTION_PATTERN =
   /\b(Async)?Function(?:<.+>)?\("(\w+)"\)(?: Coroutine)? \{(?: (\w+: .*?) ->)?/g;
 
-function readKotlinSources(directoryName: string) {
+export function readKotlinSources(directoryName: string) {
   const sourceDirectory = path.join(MODULES_DIRECTORY, directoryName, 'android/src/main');
   return readdirSync(sourceDirectory, { encoding: 'utf8', recursive: true })
     .filter((file) => file.endsWith('.kt'))
