@@ -8,6 +8,8 @@ import { DeviceClockModule } from '../../../modules/device-clock';
 function ignoreMissingActivity(): void {}
 
 export function createPowerManager(): PowerManager {
+  /** expo-keep-awake keeps a tag whose release failed, and then ignores each later activation. */
+  const unreleasedTags = new Set<string>();
   let lastLockId = 0;
 
   function acquireWakeLock(timeoutMs: number): ReleaseLock {
@@ -16,10 +18,16 @@ export function createPowerManager(): PowerManager {
     return () => DeviceClockModule.releaseWakeLock(lockId);
   }
 
+  function releaseScreenLock(tag: string): void {
+    unreleasedTags.delete(tag);
+    deactivateKeepAwake(tag).catch(() => unreleasedTags.add(tag));
+  }
+
   function acquireScreenLock(): ReleaseLock {
+    unreleasedTags.forEach(releaseScreenLock);
     const tag = `screen-lock-${++lastLockId}`;
     activateKeepAwakeAsync(tag).catch(ignoreMissingActivity);
-    return () => void deactivateKeepAwake(tag).catch(ignoreMissingActivity);
+    return () => releaseScreenLock(tag);
   }
 
   return { acquireWakeLock, acquireScreenLock };
