@@ -21,6 +21,11 @@
         height: 100dvh;
         isolation: isolate;
       }
+
+      /* Paper's menu moves the keyboard focus in a browser, but not on a phone. */
+      #app :focus-visible {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -5,8 +5,6 @@ import { openPreview, test } from './previewPage';
 const OUTPUT_DIRECTORY = 'artifacts/screenshots';
 /** Longer than the app's entry animations and one tick of its clocks. */
 const SETTLE_DELAY_MS = 1100;
-/** Paper's menu moves the keyboard focus in a browser, but not on a phone. */
-const NO_FOCUS_RING_STYLE = ':focus-visible { outline: none !important }';
 
 const EXTRA_VIEWPORTS = {
   small: { width: 320, height: 568 },
@@ -32,10 +30,7 @@ async function captureState(page: Page, state: ScreenshotState, fileStem: string
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(SETTLE_DELAY_MS);
-    await page.screenshot({
-      path: `${OUTPUT_DIRECTORY}/${fileStem}-${colorScheme}.png`,
-      style: NO_FOCUS_RING_STYLE,
-    });
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileStem}-${colorScheme}.png` });
   }
 }
 
