@@ -19,6 +19,7 @@ export function createNtpClient(phone = createPhoneAt()) {
   return {
     phone,
     network,
+    timeSource,
     progressReports,
     runQuery,
     getElapsedMs: () => Date.now() - startedAtMs,

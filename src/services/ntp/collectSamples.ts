@@ -94,23 +94,24 @@ export async function collectSamples(
   }
 
   async function runSchedule(reachableIps: readonly string[]): Promise<void> {
-    // Straight after another query, the first request waits for the address spacing. That wait is
-    // not the server's delay, so it does not count towards the timeout.
-    const firstSendTimeMs = Math.min(
-      ...reachableIps.map((ip) => registry.getNextSendTimeMs(ip, port)),
-    );
-    const initialWaitMs = Math.max(0, firstSendTimeMs - clock.getMonotonicMs());
+    const startMs = clock.getMonotonicMs();
 
     while (true) {
       const nowMs = clock.getMonotonicMs();
+      const destinations = reachableIps.map((ip) => ({
+        ip,
+        nextSendTimeMs: registry.getNextSendTimeMs(ip, port),
+      }));
+      // During or just after another query, the first request waits for the address spacing. That
+      // wait is not the server's delay, so it does not count towards the timeout.
+      const firstSendTimeMs =
+        requests[0]?.sentAtMs ??
+        Math.max(nowMs, Math.min(...destinations.map(({ nextSendTimeMs }) => nextSendTimeMs)));
       const action = planNextAction({
         nowMs,
-        deadlineMs: deadlineMs + initialWaitMs,
+        deadlineMs: deadlineMs + (firstSendTimeMs - startMs),
         plannedRequestCount,
-        destinations: reachableIps.map((ip) => ({
-          ip,
-          nextSendTimeMs: registry.getNextSendTimeMs(ip, port),
-        })),
+        destinations,
         requests,
       });
       if (action.type === 'finish') {

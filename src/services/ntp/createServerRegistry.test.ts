@@ -21,6 +21,18 @@ describe('a query straight after another', () => {
   });
 });
 
+describe('a query during another', () => {
+  it('does not time out while the other query uses the address', async () => {
+    const { timeSource, runQuery } = createNtpClient();
+    void timeSource.query(SINGLE_ADDRESS.host, 'ntp', 2000);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    const { ip } = await runQuery('sntp', { ...SINGLE_ADDRESS, timeoutMs: 2000 });
+
+    expect(ip).toBe('192.0.2.1');
+  });
+});
+
 describe('a RATE kiss', () => {
   async function createClientAfterKiss() {
     const client = createNtpClient();
