@@ -76,3 +76,11 @@ test.each([
 ])('formatAge truncates %d ms to its largest unit', (ageMs, expected) => {
   expect(formatAge(ageMs)).toBe(expected);
 });
+
+test('formatAge accepts an event that is newer than a reading from the same minute', () => {
+  expect(formatAge(-59_000)).toBe('just now');
+});
+
+test('formatAge claims no age when the clock was reset to before the event', () => {
+  expect(formatAge(-86_400_000)).toBe('some time ago');
+});

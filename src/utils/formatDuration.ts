@@ -5,6 +5,9 @@ export const MINUS_SIGN = '−';
 /** Shown in place of a value that is not known. */
 export const NO_VALUE = '—';
 
+/** A screen's clock reading can be a minute old. A lower age means that the clock was reset. */
+const MIN_KNOWN_AGE_MS = -2 * MINUTE_MS;
+
 /** The number of decimals shown between one second and one minute. */
 type SecondDecimals = 0 | 1 | 3;
 
@@ -74,6 +77,9 @@ export function formatExactDuration(durationMs: number): string {
 
 /** Formats the time since an event in its largest unit: "just now", "12 min ago", "3 days ago". */
 export function formatAge(ageMs: number): string {
+  if (ageMs < MIN_KNOWN_AGE_MS) {
+    return 'some time ago';
+  }
   if (ageMs < 5 * SECOND_MS) {
     return 'just now';
   }
