@@ -36,7 +36,7 @@ export class FakeBackgroundScheduler implements BackgroundScheduler {
     const hasIntervalChanged = schedule.intervalMs !== this.schedule.intervalMs;
     this.schedule = schedule;
     for (const [jobId, { trigger }] of this.pendingJobs) {
-      if (trigger === 'boot' ? !schedule.syncOnBoot : schedule.intervalMs === null) {
+      if (!this.isTriggerEnabled(trigger)) {
         this.removeJob(jobId);
       }
     }
@@ -50,7 +50,9 @@ export class FakeBackgroundScheduler implements BackgroundScheduler {
   }
 
   async scheduleRetry(trigger: BackgroundTrigger, delayMs: number): Promise<void> {
-    this.addJob('retry', trigger, delayMs);
+    if (this.isTriggerEnabled(trigger)) {
+      this.addJob('retry', trigger, delayMs);
+    }
   }
 
   async cancelRetry(): Promise<void> {
@@ -84,6 +86,10 @@ export class FakeBackgroundScheduler implements BackgroundScheduler {
     if (this.schedule.syncOnBoot) {
       this.addJob('boot', 'boot', 0);
     }
+  }
+
+  private isTriggerEnabled(trigger: BackgroundTrigger): boolean {
+    return trigger === 'boot' ? this.schedule.syncOnBoot : this.schedule.intervalMs !== null;
   }
 
   private addIntervalJob(): void {
