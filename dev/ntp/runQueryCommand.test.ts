@@ -55,6 +55,21 @@ describe('runQueryCommand', () => {
     ]);
   });
 
+  it('accepts the protocol in capitals, as the app writes it', async () => {
+    const timeSource = new FakeTimeSource();
+
+    await runQueryCommand(['time.example', '--protocol', 'SNTP'], timeSource);
+
+    expect(timeSource.queries).toMatchObject([{ protocol: 'sntp' }]);
+  });
+
+  it('prints the usage for --help', async () => {
+    expect(await runQueryCommand(['--help'], new FakeTimeSource())).toEqual({
+      exitCode: 0,
+      output: expect.stringMatching(/^Usage: /),
+    });
+  });
+
   it.each([
     [[], 'Expected exactly one SERVER'],
     [['a.example', 'b.example'], 'Expected exactly one SERVER'],

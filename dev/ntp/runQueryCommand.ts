@@ -14,7 +14,11 @@ const USAGE =
 
 const argumentsSchema = z.object({
   servers: z.tuple([z.string()], 'Expected exactly one SERVER'),
-  protocol: settingsSchema.shape.protocol.default(DEFAULT_SETTINGS.protocol),
+  protocol: z
+    .string()
+    .toLowerCase()
+    .pipe(settingsSchema.shape.protocol)
+    .default(DEFAULT_SETTINGS.protocol),
   'timeout-ms': z
     .string()
     .transform(Number)
@@ -26,7 +30,7 @@ type CommandArguments = z.infer<typeof argumentsSchema>;
 
 interface CommandResult {
   exitCode: number;
-  /** One JSON object, or plain text with `USAGE_EXIT_CODE`. */
+  /** One JSON object, or plain text for `--help` and with `USAGE_EXIT_CODE`. */
   output: string;
 }
 
@@ -34,6 +38,9 @@ export async function runQueryCommand(
   args: string[],
   timeSource: TimeSource,
 ): Promise<CommandResult> {
+  if (args.includes('--help')) {
+    return { exitCode: 0, output: USAGE };
+  }
   let commandArguments: CommandArguments;
   try {
     commandArguments = parseArguments(args);
