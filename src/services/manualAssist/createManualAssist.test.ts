@@ -1,5 +1,5 @@
 import { openAssistSession } from '@tests/support/openAssistSession';
-import { startServices } from '@tests/support/startServices';
+import { advanceUntilSettled, startServices } from '@tests/support/startServices';
 
 const SYNC_DURATION_MS = 5000;
 
@@ -101,6 +101,19 @@ test('checks the result in split screen, where the app stays in the foreground',
   phone.clock.stepWallClock(-42_000);
 
   expect(manualAssist.getState().phase).toBe('checking');
+});
+
+test('does not count a root correction as a step by the user', async () => {
+  const session = await openAssistSession({ mode: 'root' });
+  session.phone.suLauncher.access = 'granted';
+  await advanceUntilSettled(session.sync.runSync({ type: 'interval' }));
+
+  await stepClockInSettings(session, 0);
+
+  expect(session.sync.getState().lastOutcome?.event).toMatchObject({
+    kind: 'manual',
+    correctedMs: 0,
+  });
 });
 
 test('keeps counting after a visit to another app', async () => {

@@ -6,7 +6,7 @@ import type { PipSignal, ReleasePips } from '@/services/pips/createPipSignal';
 import type { ReadonlyStore } from '@/services/ReadonlyStore';
 import type { ReferenceClock } from '@/services/referenceTime/ReferenceClock';
 import type { SettingsStore } from '@/services/storage/createSettingsStore';
-import type { SyncFailure, SyncService, SyncTrigger } from '@/services/sync/SyncService';
+import type { SyncFailure, SyncService, SyncState, SyncTrigger } from '@/services/sync/SyncService';
 
 import { COUNTDOWN_TIMEOUT_MS, createBackgroundCountdown } from './createBackgroundCountdown';
 import { createClockStepMeter } from './createClockStepMeter';
@@ -168,14 +168,23 @@ export function createManualAssist(dependencies: ManualAssistDependencies): Manu
       .catch(() => updateCountingState({ hasLaunchFailed: true }));
   }
 
+  /** A root correction has its own event, so it must not also count as the user's step. */
+  function handleSyncChange({ lastOutcome }: SyncState, previousState: SyncState): void {
+    if (lastOutcome !== previousState.lastOutcome && lastOutcome?.event.applied) {
+      stepMeter.resetBaseline();
+    }
+  }
+
   function openSession(): () => void {
-    const unsubscribeFromForeground = appLifecycle.subscribeToForeground(handleForegroundChange);
-    const unsubscribeFromSettings = settings.subscribe(updatePips);
+    const subscriptions = [
+      appLifecycle.subscribeToForeground(handleForegroundChange),
+      settings.subscribe(updatePips),
+      sync.subscribe(handleSyncChange),
+    ];
     backgroundSinceMonotonicMs = null;
     startAttempt();
     return () => {
-      unsubscribeFromForeground();
-      unsubscribeFromSettings();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
       enterPhase({ phase: 'closed' });
     };
   }
