@@ -136,6 +136,17 @@ describe('the generated Android project', () => {
     expect(classNames).toEqual(expect.arrayContaining(components.map(getName)));
   });
 
+  it("replaces Expo's headless app loader with the one that retains the runtime", () => {
+    const loaderEntries = allManifests
+      .flatMap((manifest) => manifest.application?.[0]?.['meta-data'] ?? [])
+      .filter((entry) => getName(entry) === 'org.unimodules.core.AppLoader#react-native-headless');
+
+    expect(loaderEntries.map(({ $ }) => $)).toMatchObject([
+      { 'android:value': 'app.sixpip.syncscheduler.RetainingAppLoader', 'tools:node': 'replace' },
+      { 'android:value': 'expo.modules.adapters.react.apploader.RNHeadlessAppLoader' },
+    ]);
+  });
+
   it('can resolve each settings page that the app opens', () => {
     const actionNames = appManifest.queries
       .flatMap(({ intent = [] }) => intent)
