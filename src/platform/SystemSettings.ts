@@ -16,6 +16,8 @@ export interface SystemSettings {
   isAutoTimeEnabled(): boolean;
   isAutoTimeZoneEnabled(): boolean;
   isBatteryOptimizationEnabled(): boolean;
+  /** Whether Android stops all background runs once the app has been unused for a few months. */
+  isHibernationEnabled(): boolean;
   /** Resolves when the page is launched, not when the user returns. Rejects if it cannot open. */
   openPage(page: SystemSettingsPage): Promise<void>;
   /** Reports a change of the wall clock or the system zone. A small clock step may go unreported. */

@@ -40,6 +40,13 @@ describe('createSystemSettings', () => {
     expect(platform.systemSettings.isBatteryOptimizationEnabled()).toBe(true);
   });
 
+  it('reports hibernation for an app that is not exempt', () => {
+    const { phone, platform } = startAndroidPlatform();
+    phone.systemSettings.hibernation = true;
+
+    expect(platform.systemSettings.isHibernationEnabled()).toBe(true);
+  });
+
   it('reports clock changes until the listener is removed', () => {
     const { phone, platform } = startAndroidPlatform();
     const listener = jest.fn();

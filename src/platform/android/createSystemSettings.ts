@@ -56,6 +56,7 @@ export function createSystemSettings(): SystemSettings {
     isAutoTimeEnabled: () => SystemSettingsModule.isAutoTimeEnabled(),
     isAutoTimeZoneEnabled: () => SystemSettingsModule.isAutoTimeZoneEnabled(),
     isBatteryOptimizationEnabled: () => !SystemSettingsModule.isIgnoringBatteryOptimizations(),
+    isHibernationEnabled: () => SystemSettingsModule.isHibernationEnabled(),
     openPage,
     subscribeToTimeChanges,
   };

@@ -35,6 +35,7 @@ function defineSystemSettings({ systemSettings }: FakePlatform) {
     isAutoTimeEnabled: () => systemSettings.autoTime,
     isAutoTimeZoneEnabled: () => systemSettings.autoTimeZone,
     isIgnoringBatteryOptimizations: () => !systemSettings.batteryOptimization,
+    isHibernationEnabled: () => systemSettings.hibernation,
   });
   systemSettings.subscribeToTimeChanges(() => nativeModule.emitEvent('onTimeChange', {}));
   return nativeModule;
