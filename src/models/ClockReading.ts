@@ -1,17 +1,27 @@
 interface Times {
   deviceEpochMs: number;
-  /** The best known time. Equals `deviceEpochMs` before the first sync. */
+  /** The best known time. Equals `deviceEpochMs` while the offset is unknown. */
   referenceEpochMs: number;
 }
 
-interface LastSync {
+interface SyncedReading extends Times {
+  status: 'synced';
   /** Reference time minus device time, now: positive when the phone is behind. */
   offsetMs: number;
   rttMs: number;
+  /** The time since the last sync. */
+  ageMs: number;
+  /** Grows with `ageMs`. */
+  errorBoundMs: number;
 }
 
-/** Both clocks at one instant. `errorBoundMs` grows with `ageMs`, the time since the last sync. */
+interface ReadingAfterRestart extends Times {
+  status: 'notCheckedSinceRestart';
+  /** An estimate from the previous boot, or null if it cannot apply because a clock was reset. */
+  offsetMs: number | null;
+  rttMs: number;
+}
+
+/** Both clocks at one instant. */
 export type ClockReading =
-  | (Times & { status: 'neverSynced' })
-  | (Times & LastSync & { status: 'notCheckedSinceRestart' })
-  | (Times & LastSync & { status: 'synced'; ageMs: number; errorBoundMs: number });
+  (Times & { status: 'neverSynced' }) | ReadingAfterRestart | SyncedReading;

@@ -1,32 +1,8 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
-import type { FakePlatform } from '@dev/fakes/createFakePlatform';
+import { HOUR_MS, MINUTE_MS } from '@/constants/time';
+import { NOON, startReferenceClock, syncAtNoon } from '@tests/support/startReferenceClock';
 import { createPhoneAt } from '@tests/support/startServices';
 
-import { createReferenceClock } from './createReferenceClock';
-
-const NOON = '2027-01-01T12:00:00Z';
 const NOON_MS = Date.parse(NOON);
-
-async function startReferenceClock(phone: FakePlatform) {
-  await jest.advanceTimersByTimeAsync(0);
-  const referenceClock = createReferenceClock(phone);
-  await referenceClock.loadState();
-  return referenceClock;
-}
-
-/** Takes a snapshot at noon on a phone that is `offsetMs` behind. */
-async function syncAtNoon(offsetMs: number, phone = createPhoneAt(NOON)) {
-  phone.clock.stepWallClock(-offsetMs);
-  const referenceClock = await startReferenceClock(phone);
-  await referenceClock.takeSnapshot({ offsetMs, rttMs: 30, errorBoundMs: 15 });
-  return { phone, referenceClock };
-}
-
-function createPhoneWithoutTimeBroadcasts() {
-  const phone = createPhoneAt(NOON);
-  jest.spyOn(phone.systemSettings, 'subscribeToTimeChanges').mockReturnValue(() => undefined);
-  return phone;
-}
 
 test('reports device time before the first sync', async () => {
   const referenceClock = await startReferenceClock(createPhoneAt(NOON));
@@ -124,60 +100,4 @@ test('notifies subscribers of a snapshot and not of a clock step', async () => {
   await referenceClock.takeSnapshot({ offsetMs: -5000, rttMs: 30, errorBoundMs: 15 });
 
   expect(listener).toHaveBeenCalledTimes(1);
-});
-
-describe('after a reboot', () => {
-  test('discards the snapshot even when the uptime has passed it', async () => {
-    const { phone } = await syncAtNoon(3000);
-    jest.advanceTimersByTime(HOUR_MS);
-    phone.clock.simulateReboot();
-    jest.advanceTimersByTime(20_000);
-
-    expect((await startReferenceClock(phone)).getReading()).toEqual({
-      status: 'notCheckedSinceRestart',
-      deviceEpochMs: Date.parse('2027-01-01T13:00:17Z'),
-      referenceEpochMs: Date.parse('2027-01-01T13:00:20Z'),
-      offsetMs: 3000,
-      rttMs: 30,
-    });
-  });
-
-  test('uses the offset that remained after the user set the clock', async () => {
-    const { phone } = await syncAtNoon(42_000);
-    phone.clock.stepWallClock(41_700);
-    phone.clock.simulateReboot();
-
-    expect((await startReferenceClock(phone)).getReading()).toMatchObject({ offsetMs: 300 });
-  });
-
-  test('includes an unreported step that a later start of the app found', async () => {
-    const { phone } = await syncAtNoon(42_000, createPhoneWithoutTimeBroadcasts());
-    phone.clock.stepWallClock(41_700);
-    await startReferenceClock(phone);
-    phone.clock.simulateReboot();
-
-    expect((await startReferenceClock(phone)).getReading()).toMatchObject({ offsetMs: 300 });
-  });
-
-  test('follows a step that is made before the next sync', async () => {
-    const { phone } = await syncAtNoon(42_000);
-    jest.advanceTimersByTime(HOUR_MS);
-    phone.clock.simulateReboot();
-    const referenceClock = await startReferenceClock(phone);
-
-    phone.clock.stepWallClock(41_700);
-
-    expect(referenceClock.getReading()).toMatchObject({ offsetMs: 300 });
-  });
-
-  test('trusts whoever sets a clock that booted in 1970', async () => {
-    const { phone } = await syncAtNoon(0);
-    jest.advanceTimersByTime(DAY_MS);
-    phone.clock.simulateReboot(0);
-    const referenceClock = await startReferenceClock(phone);
-
-    phone.clock.setWallClock(Date.parse('2027-01-02T12:00:00Z'));
-
-    expect(referenceClock.getReading().referenceEpochMs).toBe(Date.parse('2027-01-02T12:00:00Z'));
-  });
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { DAY_MS } from '@/constants/time';
 import type { ClockReading } from '@/models/ClockReading';
 import {
   type ReferenceTimeSnapshot,
@@ -15,10 +16,25 @@ import type { OffsetMeasurement, ReferenceClock } from './ReferenceClock';
 /** A conservative limit for the frequency error of a phone's crystal: 180 ms an hour. */
 const OSCILLATOR_TOLERANCE_PPM = 50;
 
+/** A larger offset comes from a reset clock, and says nothing about the next boot. */
+const MAX_DRIFT_OFFSET_MS = DAY_MS;
+
 interface ReferenceTimeRecord {
   snapshot: ReferenceTimeSnapshot | null;
   /** Reference time minus device time, after every clock step seen so far. */
   remainingOffsetMs: number;
+}
+
+/** An estimate that precedes `snapshot` means that the reboot reset the wall clock. */
+function isOffsetUsableAfterReboot(
+  snapshot: ReferenceTimeSnapshot,
+  deviceEpochMs: number,
+  offsetMs: number,
+): boolean {
+  return (
+    Math.abs(offsetMs) <= MAX_DRIFT_OFFSET_MS &&
+    deviceEpochMs + offsetMs >= snapshot.referenceEpochMs
+  );
 }
 
 export function createReferenceClock({
@@ -41,9 +57,9 @@ export function createReferenceClock({
     return snapshot.referenceEpochMs - (origin.wallClockAtBootMs + snapshot.monotonicMs);
   }
 
-  function setRemainingOffset(remainingOffsetMs: number): void {
-    // After a failed write the value stays in memory, and the next write includes it.
-    store.setValues({ remainingOffsetMs }).catch(() => undefined);
+  function updateRecord(changes: Partial<ReferenceTimeRecord>): void {
+    // After a failed write the values stay in memory, and the next write includes them.
+    store.setValues(changes).catch(() => undefined);
   }
 
   function followClockStep(): void {
@@ -54,12 +70,11 @@ export function createReferenceClock({
     if (snapshot === null || stepMs === 0 || origin.bootCount !== previousOrigin.bootCount) {
       return;
     }
-    // An estimate that precedes the last sync means that the reboot reset the wall clock. Whoever
-    // sets the clock then is a better source than that estimate.
-    const estimatedEpochMs = clock.getWallClockMs() + remainingOffsetMs - stepMs;
-    const wasResetAtBoot =
-      snapshot.bootCount !== origin.bootCount && estimatedEpochMs < snapshot.referenceEpochMs;
-    setRemainingOffset(wasResetAtBoot ? 0 : remainingOffsetMs - stepMs);
+    const isOffsetKnown =
+      snapshot.bootCount === origin.bootCount ||
+      isOffsetUsableAfterReboot(snapshot, clock.getWallClockMs() - stepMs, remainingOffsetMs);
+    // Without a known offset, whoever sets the clock is the best source.
+    updateRecord({ remainingOffsetMs: isOffsetKnown ? remainingOffsetMs - stepMs : 0 });
   }
 
   async function loadState(): Promise<void> {
@@ -69,10 +84,15 @@ export function createReferenceClock({
     if (snapshot?.bootCount !== origin.bootCount) {
       return;
     }
+    if (snapshot.monotonicMs > clock.getMonotonicMs()) {
+      // Only a reboot lowers the monotonic clock, even if Android did not count it.
+      updateRecord({ snapshot: { ...snapshot, bootCount: origin.bootCount - 1 } });
+      return;
+    }
     // The clock may have stepped while no process was running.
     const offsetMs = getSnapshotOffsetMs(snapshot);
     if (Math.abs(offsetMs - remainingOffsetMs) > clock.wallClockResolutionMs) {
-      setRemainingOffset(offsetMs);
+      updateRecord({ remainingOffsetMs: offsetMs });
     }
   }
 
@@ -85,8 +105,10 @@ export function createReferenceClock({
     }
     const commonFields = { deviceEpochMs, offsetMs, rttMs: snapshot.rttMs };
     if (snapshot.bootCount !== origin.bootCount) {
-      const referenceEpochMs = deviceEpochMs + offsetMs;
-      return { ...commonFields, status: 'notCheckedSinceRestart', referenceEpochMs };
+      const estimate = isOffsetUsableAfterReboot(snapshot, deviceEpochMs, offsetMs)
+        ? { referenceEpochMs: deviceEpochMs + offsetMs }
+        : { referenceEpochMs: deviceEpochMs, offsetMs: null };
+      return { ...commonFields, ...estimate, status: 'notCheckedSinceRestart' };
     }
     const ageMs = clock.getMonotonicMs() - snapshot.monotonicMs;
     return {
