@@ -17,6 +17,7 @@ import { createSettingsStore, type SettingsStore } from './storage/createSetting
 import type { Repositories } from './storage/Repositories';
 import { createSyncScheduler } from './sync/createSyncScheduler';
 import { createSyncService } from './sync/createSyncService';
+import { monitorOffsetAlert } from './sync/offsetAlert';
 import type { SyncScheduler } from './sync/SyncScheduler';
 import type { SyncService } from './sync/SyncService';
 import { createTimeZoneService } from './timeZone/createTimeZoneService';
@@ -81,6 +82,7 @@ export function createServices(platform: Platform): Services {
       scheduler.loadState(),
       timeZone.loadState(),
     ]);
+    monitorOffsetAlert({ platform, referenceClock, settings });
   }
 
   function loadState(): Promise<void> {

@@ -1,7 +1,8 @@
 import type { NotificationContent } from '@/platform/Notifier';
-import { describeOffset, formatDuration } from '@/utils/formatDuration';
+import { describeOffset } from '@/utils/formatDuration';
 
 import type { RunResult } from './measureAndCorrectClock';
+import { updateOffsetAlert } from './offsetAlert';
 import type { SyncDependencies } from './SyncDependencies';
 import type { SyncTrigger } from './SyncService';
 
@@ -18,26 +19,6 @@ function describeResult({ event, failure }: RunResult): NotificationContent {
     : { title: 'Clock checked', body: `Your phone is ${offsetText}.` };
 }
 
-async function updateOffsetAlert(
-  { platform: { notifier }, referenceClock, settings }: SyncDependencies,
-  trigger: SyncTrigger,
-  { event }: RunResult,
-): Promise<void> {
-  // The live offset includes any correction that this run or the user has made.
-  const reading = referenceClock.getReading();
-  if (reading.status !== 'synced') {
-    return;
-  }
-  if (Math.abs(reading.offsetMs) <= settings.getState().thresholdMs) {
-    await notifier.dismissNotification('offsetAlert');
-  } else if (event.offsetMs !== null && !TRIGGERS_WITHOUT_ALERT.includes(trigger.type)) {
-    await notifier.showNotification('offsetAlert', {
-      title: `Clock is off by ${formatDuration(reading.offsetMs, 0)} — tap to set`,
-      body: `Your phone is ${describeOffset(reading.offsetMs, 0)}.`,
-    });
-  }
-}
-
 /** Plays the haptic effect and updates the notifications. A failed call affects no other. */
 export async function announceRunResult(
   dependencies: SyncDependencies,
@@ -50,7 +31,8 @@ export async function announceRunResult(
   if (!isQuiet && platform.appLifecycle.isForeground()) {
     haptics.playEffect(result.failure === null ? 'success' : 'error');
   }
-  const notifierCalls = [updateOffsetAlert(dependencies, trigger, result)];
+  const canPost = result.event.offsetMs !== null && !TRIGGERS_WITHOUT_ALERT.includes(trigger.type);
+  const notifierCalls = [updateOffsetAlert(dependencies, { canPost })];
   if (!isQuiet && settings.getState().syncNotify) {
     notifierCalls.push(platform.notifier.showNotification('syncResult', describeResult(result)));
   }
