@@ -43,6 +43,15 @@ describe('probe', () => {
     expect(phone.suLauncher.launchCount).toBe(1);
   });
 
+  test('publishes absent if the first probe ends in an I/O error', async () => {
+    const { phone, rootShell } = await startRootedPhone(0, { mode: 'rootless' });
+    jest.spyOn(phone.suLauncher, 'openSession').mockRejectedValueOnce(new Error('EMFILE'));
+
+    await advanceUntilSettled(rootShell.probe());
+
+    expect(rootShell.getState().access).toBe('absent');
+  });
+
   test('makes no offer to switch after a refusal in rootless mode', async () => {
     const { phone, rootShell } = await startRootedPhone(0, { mode: 'rootless' });
     phone.suLauncher.access = 'denied';

@@ -59,8 +59,11 @@ export function createRootShell({ platform, settings }: RootShellDependencies): 
   function probe(): Promise<RootAccess> {
     pendingProbe ??= enqueueTask(async () => {
       await runInNewSession(async () => true);
+      // An I/O error records no answer, and first launch cannot continue without one.
+      const access = accessStore.getState().access ?? 'absent';
+      await recordAccess(access);
       pendingProbe = null;
-      return accessStore.getState().access ?? 'absent';
+      return access;
     });
     return pendingProbe;
   }
