@@ -1,11 +1,16 @@
 import { configure } from '@testing-library/react-native';
 
+import { defineExpoModule } from './native/defineExpoModule';
+
 configure({ asyncUtilTimeout: 10_000 });
 
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// jest-expo has no mock of this native module.
+defineExpoModule('ExpoNavigationBar', { setStyle: jest.fn(), setHidden: jest.fn() });
 
 // FlashList renders no row until it has measured a viewport.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
