@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 
 import { StatusChip } from '@/components/layouts/StatusChip';
 import { ON_TIME_LIMIT_MS } from '@/constants/status';
+import { useHasRoot } from '@/hooks/useHasRoot';
 import { useSetting } from '@/hooks/useSetting';
 import type { ClockReading } from '@/models/ClockReading';
 
-/** Rates the offset as the current mode does: root aims at zero, rootless at the threshold. */
+/** Rates the offset against zero with root, and against the threshold without it. */
 export function OffsetStatusChip({ reading }: { reading: ClockReading }): ReactElement | null {
-  const mode = useSetting('mode');
+  const hasRoot = useHasRoot();
   const thresholdMs = useSetting('thresholdMs');
 
   if (reading.status === 'neverSynced') {
@@ -19,7 +20,7 @@ export function OffsetStatusChip({ reading }: { reading: ClockReading }): ReactE
   if (Math.abs(reading.offsetMs) < ON_TIME_LIMIT_MS) {
     return <StatusChip tone="success" icon="check-circle" label="On time" />;
   }
-  if (mode === 'root') {
+  if (hasRoot) {
     return <StatusChip tone="warning" icon="alert" label="Needs a sync" />;
   }
   if (Math.abs(reading.offsetMs) > thresholdMs) {

@@ -6,18 +6,18 @@ import { ButtonRow } from '@/components/forms/ButtonRow';
 import { ON_TIME_LIMIT_MS } from '@/constants/status';
 import { MINUTE_MS } from '@/constants/time';
 import { useClockReading } from '@/hooks/useClockReading';
-import { useSetting } from '@/hooks/useSetting';
+import { useHasRoot } from '@/hooks/useHasRoot';
 
 /** Without root, Sync now only measures, so a wrong clock also gets the way to set it. */
 export function ClockButtons(): ReactElement {
-  const mode = useSetting('mode');
+  const hasRoot = useHasRoot();
   const reading = useClockReading(MINUTE_MS);
   const isClockWrong =
     reading.status === 'synced' && Math.abs(reading.offsetMs) >= ON_TIME_LIMIT_MS;
 
   return (
     <ButtonRow>
-      {mode === 'rootless' && isClockWrong && <SetManuallyButton isOutlined />}
+      {!hasRoot && isClockWrong && <SetManuallyButton isOutlined />}
       <SyncNowButton />
     </ButtonRow>
   );

@@ -1,18 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar, Text } from 'react-native-paper';
 
 import { StatusChip } from '@/components/layouts/StatusChip';
 import { SurfaceCard } from '@/components/layouts/SurfaceCard';
 import type { Status } from '@/constants/status';
 import { FONT_FAMILY, GAP } from '@/constants/theme';
-import { MINUTE_MS } from '@/constants/time';
+import { DAY_MS, MINUTE_MS } from '@/constants/time';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useAssistTarget } from '@/hooks/useAssistTarget';
 import { useSetting } from '@/hooks/useSetting';
 import { useSystemFlag } from '@/hooks/useSystemFlag';
 import { getConfirmInstruction } from '@/services/manualAssist/assistTarget';
 
+/** With less room than this beside the status, the status takes a line of its own. */
+const MIN_TEXT_WIDTH = 100;
 const AUTO_TIME_ON: Status = { tone: 'warning', icon: 'alert', label: 'Still on' };
 const AUTO_TIME_OFF: Status = { tone: 'success', icon: 'check-circle', label: 'Off' };
 
@@ -24,6 +26,7 @@ interface StepProps {
 
 function Step({ stepNumber, status, children }: StepProps): ReactElement {
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View accessible style={styles.step}>
@@ -35,7 +38,10 @@ function Step({ stepNumber, status, children }: StepProps): ReactElement {
         labelStyle={styles.stepNumber}
         style={{ backgroundColor: colors.primaryContainer }}
       />
-      <Text variant="bodyLarge" style={styles.stepText}>
+      <Text
+        variant="bodyLarge"
+        style={[styles.stepText, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+      >
         {children}
       </Text>
       {status && <StatusChip {...status} />}
@@ -52,22 +58,27 @@ export function AssistSteps(): ReactElement {
   const confirmationDeviceEpochMs =
     reading.deviceEpochMs + (resetsSeconds ? target.remainingMs : 0);
   const isDateWrong = formatInSystemZone(confirmationDeviceEpochMs).dateText !== dateText;
+  // Android's time picker discards the entered time on a date as early as 1970.
+  const isDateStepFirst = Math.abs(reading.referenceEpochMs - reading.deviceEpochMs) > DAY_MS;
+  const timeStepNumber = isDateStepFirst ? 3 : 2;
+  const dateStep = (
+    <Step stepNumber={isDateStepFirst ? 2 : 4}>
+      Set the date to <Text style={styles.value}>{dateText}</Text>
+    </Step>
+  );
 
   return (
     <SurfaceCard style={styles.card}>
       <Step stepNumber={1} status={isAutoTimeEnabled ? AUTO_TIME_ON : AUTO_TIME_OFF}>
         Turn off automatic time
       </Step>
-      <Step stepNumber={2}>
+      {isDateStepFirst && dateStep}
+      <Step stepNumber={timeStepNumber}>
         Enter <Text style={styles.value}>{timeText}</Text>
         {resetsSeconds && ' and wait'}
       </Step>
-      <Step stepNumber={3}>{getConfirmInstruction(resetsSeconds)}</Step>
-      {isDateWrong && (
-        <Step stepNumber={4}>
-          Set the date to <Text style={styles.value}>{dateText}</Text>
-        </Step>
-      )}
+      <Step stepNumber={timeStepNumber + 1}>{getConfirmInstruction(resetsSeconds)}</Step>
+      {isDateWrong && !isDateStepFirst && dateStep}
     </SurfaceCard>
   );
 }
@@ -76,6 +87,6 @@ const styles = StyleSheet.create({
   card: { gap: 10 },
   step: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP },
   stepNumber: { fontFamily: FONT_FAMILY.bold, lineHeight: 26 },
-  stepText: { flexGrow: 1, flexShrink: 1, flexBasis: 120, fontSize: 15 },
+  stepText: { flexGrow: 1, flexShrink: 1, fontSize: 15 },
   value: { fontFamily: FONT_FAMILY.bold },
 });
