@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/layouts/ErrorBoundary';
 import { SnackbarProvider } from '@/components/layouts/SnackbarProvider';
 import { ThemeProvider } from '@/components/layouts/ThemeProvider';
+import { DialogHost } from '@/components/modals/DialogHost';
 import { RootNavigator } from '@/components/navigation/RootNavigator';
 import { ErrorScreen } from '@/components/screens/ErrorScreen';
 import { ServicesContext } from '@/contexts/ServicesContext';
@@ -26,12 +27,14 @@ export function App({ services }: { services: Services }): ReactElement | null {
             <ErrorBoundary>
               {status === 'ready' ? (
                 <SnackbarProvider>
-                  <RootNavigator />
+                  <DialogHost>
+                    <RootNavigator />
+                  </DialogHost>
                 </SnackbarProvider>
               ) : (
                 <ErrorScreen
                   title="Could not read your settings"
-                  body="Nothing was changed. Free some storage on your phone, then try again."
+                  body="Nothing was changed. Free some storage, then try again."
                   onRetry={loadState}
                 />
               )}

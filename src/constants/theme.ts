@@ -6,6 +6,8 @@ export const RADIUS = 12;
 export const LARGE_RADIUS = 16;
 export const MIN_TOUCH_TARGET = 48;
 export const MAX_CONTENT_WIDTH = 640;
+/** Headlines start large, and above this scale their words no longer fit a narrow screen. */
+export const MAX_HEADLINE_FONT_SCALE = 1.4;
 
 /** Each weight is its own file. Select it by family: `fontWeight` makes Android synthesise bold. */
 export const FONT_FAMILY = {

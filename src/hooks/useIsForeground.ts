@@ -1,12 +1,8 @@
-import { useCallback, useSyncExternalStore } from 'react';
-
 import { useServices } from '@/contexts/ServicesContext';
+
+import { useForegroundValue } from './useForegroundValue';
 
 export function useIsForeground(): boolean {
   const { appLifecycle } = useServices().platform;
-  const subscribeToForeground = useCallback(
-    (listener: () => void) => appLifecycle.subscribeToForeground(listener),
-    [appLifecycle],
-  );
-  return useSyncExternalStore(subscribeToForeground, () => appLifecycle.isForeground());
+  return useForegroundValue(() => appLifecycle.isForeground());
 }

@@ -12,7 +12,7 @@ export function useSaveSettings(): (changes: Partial<Settings>) => Promise<boole
       await settings.saveValues(changes);
       return true;
     } catch {
-      showSnackbar('Could not save the change. Free some storage and try again.');
+      showSnackbar('Could not save the change. Free some storage, then try again.');
       return false;
     }
   };

@@ -1,15 +1,11 @@
-import { useCallback, useSyncExternalStore } from 'react';
-
 import { useServices } from '@/contexts/ServicesContext';
+
+import { useForegroundValue } from './useForegroundValue';
 
 /** Reads a system setting at each render, and when the user returns from the system settings. */
 export function useSystemFlag(
   getter: 'isAutoTimeEnabled' | 'isBatteryOptimizationEnabled',
 ): boolean {
-  const { appLifecycle, systemSettings } = useServices().platform;
-  const subscribeToForeground = useCallback(
-    (listener: () => void) => appLifecycle.subscribeToForeground(listener),
-    [appLifecycle],
-  );
-  return useSyncExternalStore(subscribeToForeground, () => systemSettings[getter]());
+  const { systemSettings } = useServices().platform;
+  return useForegroundValue(() => systemSettings[getter]());
 }

@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 
 import { useAppTheme } from '@/hooks/useAppTheme';
 
-import type { ChartLayout, ChartPoint } from './chartLayout';
+import { type ChartLayout, type ChartPoint, MAX_LABEL_FONT_SCALE } from './chartLayout';
 
 interface PointTooltipProps {
   plot: ChartLayout['plot'];
@@ -29,10 +29,10 @@ export function PointTooltip({ plot, point, title, subtitle }: PointTooltipProps
     >
       <View style={{ flexGrow: point.x - plot.left }} />
       <View style={[styles.tooltip, { backgroundColor: colors.inverseSurface }]}>
-        <Text variant="titleSmall" style={textStyle}>
+        <Text variant="titleSmall" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} style={textStyle}>
           {title}
         </Text>
-        <Text variant="labelSmall" style={textStyle}>
+        <Text variant="labelSmall" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} style={textStyle}>
           {subtitle}
         </Text>
       </View>

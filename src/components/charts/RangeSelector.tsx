@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
+import { TouchTarget } from '@/components/forms/TouchTarget';
 import { MIN_TOUCH_TARGET, RADIUS } from '@/constants/theme';
 import { DAY_MS } from '@/constants/time';
-import { useServices } from '@/contexts/ServicesContext';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 export interface ChartRange {
@@ -30,25 +30,18 @@ interface RangeSelectorProps {
 
 export function RangeSelector({ selectedRange, onSelect }: RangeSelectorProps): ReactElement {
   const { colors } = useAppTheme();
-  const { haptics } = useServices();
-
-  function selectRange(range: ChartRange): void {
-    haptics.playEffect('tap');
-    onSelect(range);
-  }
 
   return (
     <View role="radiogroup" aria-label="Chart range" style={styles.group}>
       {RANGES.map((range) => {
         const isSelected = range === selectedRange;
         return (
-          <TouchableRipple
+          <TouchTarget
             key={range.label}
-            borderless
             role="radio"
             aria-label={range.name}
             aria-checked={isSelected}
-            onPress={() => selectRange(range)}
+            onPress={() => onSelect(range)}
             style={styles.option}
           >
             <View style={[styles.chip, isSelected && { backgroundColor: colors.primaryContainer }]}>
@@ -62,7 +55,7 @@ export function RangeSelector({ selectedRange, onSelect }: RangeSelectorProps): 
                 {range.label}
               </Text>
             </View>
-          </TouchableRipple>
+          </TouchTarget>
         );
       })}
     </View>

@@ -4,7 +4,7 @@ import type { MeasuredEvent } from '@/services/statistics/offsetSeries';
 import { createTimeAxis } from '@/services/statistics/timeAxis';
 
 export const CHART_HEIGHT = 148;
-/** Axis labels stop growing here. TalkBack and the tooltip give the values at any size. */
+/** Larger labels would cover the plot. The event list gives the values at any font scale. */
 export const MAX_LABEL_FONT_SCALE = 1.3;
 
 /** Keeps the marker of a point on the edge inside the canvas. */

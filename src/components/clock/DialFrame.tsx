@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SecondsDial } from './SecondsDial';
+import { SecondsDial, type SecondsDialProps } from './SecondsDial';
 
-interface DialFrameProps {
-  size: number;
-  second: number | null;
+interface DialFrameProps extends SecondsDialProps {
   children: ReactNode;
 }
 

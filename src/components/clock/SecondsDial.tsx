@@ -9,7 +9,7 @@ const OUTER_RADIUS = 145;
 const SHORT_PIP_SECONDS = [55, 56, 57, 58, 59];
 const TICK_SECONDS = Array.from({ length: 54 }, (_, index) => index + 1);
 
-interface SecondsDialProps {
+export interface SecondsDialProps {
   size: number;
   /** The current second, 0 to 59. Null draws the static mark. */
   second: number | null;

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Icon, Text, TouchableRipple } from 'react-native-paper';
+import { ActivityIndicator, Icon, Text } from 'react-native-paper';
 
 import type { IconName } from '@/constants/icons';
 import { type AppTheme, RADIUS } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useTapFeedback } from '@/hooks/useTapFeedback';
+
+import { TouchTarget } from './TouchTarget';
 
 type ButtonVariant = 'filled' | 'outlined' | 'destructive';
 
@@ -47,16 +48,14 @@ export function ActionButton({
   isDisabled = false,
 }: ActionButtonProps): ReactElement {
   const { fill, text, border } = getButtonColors(useAppTheme(), variant, isDisabled);
-  const handlePress = useTapFeedback(onPress);
 
   return (
-    <TouchableRipple
-      borderless
-      role="button"
+    <TouchTarget
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={handlePress}
+      contentColor={text}
+      onPress={onPress}
       style={[styles.button, { backgroundColor: fill, borderColor: border }]}
     >
       <View style={styles.content}>
@@ -66,7 +65,7 @@ export function ActionButton({
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </TouchTarget>
   );
 }
 

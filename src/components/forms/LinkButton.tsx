@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
 import { MIN_TOUCH_TARGET, RADIUS } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useTapFeedback } from '@/hooks/useTapFeedback';
+
+import { TouchTarget } from './TouchTarget';
 
 interface LinkButtonProps {
   label: string;
@@ -15,14 +16,13 @@ interface LinkButtonProps {
 /** A text button whose label lines up with the text above it. */
 export function LinkButton({ label, onPress, color }: LinkButtonProps): ReactElement {
   const { colors } = useAppTheme();
-  const handlePress = useTapFeedback(onPress);
 
   return (
-    <TouchableRipple borderless role="button" onPress={handlePress} style={styles.button}>
+    <TouchTarget onPress={onPress} style={styles.button}>
       <Text variant="labelLarge" style={{ color: color ?? colors.primary }}>
         {label}
       </Text>
-    </TouchableRipple>
+    </TouchTarget>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 
 import { SecondaryText } from '@/components/layouts/SecondaryText';
 import { GAP, RADIUS } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useTapFeedback } from '@/hooks/useTapFeedback';
+
+import { TouchTarget } from './TouchTarget';
 
 export interface RadioOption<Value extends string> {
   value: Value;
@@ -21,15 +22,13 @@ interface RadioCardProps {
 
 function RadioCard({ option, isSelected, onSelect }: RadioCardProps): ReactElement {
   const { colors } = useAppTheme();
-  const handlePress = useTapFeedback(onSelect);
 
   return (
-    <TouchableRipple
-      borderless
+    <TouchTarget
       role="radio"
       aria-label={`${option.title}, ${option.description}`}
       aria-checked={isSelected}
-      onPress={handlePress}
+      onPress={onSelect}
       style={[
         styles.card,
         isSelected && styles.selectedCard,
@@ -48,7 +47,7 @@ function RadioCard({ option, isSelected, onSelect }: RadioCardProps): ReactEleme
           <SecondaryText variant="bodySmall">{option.description}</SecondaryText>
         </View>
       </View>
-    </TouchableRipple>
+    </TouchTarget>
   );
 }
 

@@ -3,6 +3,7 @@ import { type Control, useController } from 'react-hook-form';
 import { type KeyboardTypeOptions, StyleSheet, View } from 'react-native';
 import { HelperText, Icon, TextInput } from 'react-native-paper';
 
+import { LiveRegion } from '@/components/layouts/LiveRegion';
 import { RADIUS } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import type { TextFormInput } from '@/hooks/useTextForm';
@@ -50,7 +51,7 @@ export function TextField<Value>({
         outlineStyle={styles.outline}
         style={{ backgroundColor: colors.surface }}
       />
-      <View aria-live="polite" style={styles.helper}>
+      <LiveRegion style={styles.helper}>
         {fieldState.invalid && <Icon source="alert-circle" size={16} color={colors.error} />}
         <HelperText
           type={fieldState.invalid ? 'error' : 'info'}
@@ -59,7 +60,7 @@ export function TextField<Value>({
         >
           {fieldState.error?.message ?? hint}
         </HelperText>
-      </View>
+      </LiveRegion>
     </View>
   );
 }

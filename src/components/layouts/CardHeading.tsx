@@ -22,9 +22,11 @@ const styles = StyleSheet.create({
   // As tall as a chip, so that the card keeps its height without one.
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: 8,
+    columnGap: 8,
     minHeight: 26,
   },
 });

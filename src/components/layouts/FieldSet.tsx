@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { RADIUS } from '@/constants/theme';
@@ -12,18 +12,27 @@ interface FieldSetProps {
 
 /** A bordered group whose legend cuts the top border. */
 export function FieldSet({ legend, children }: FieldSetProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, fonts } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
+  const marginBottom = (-fonts.titleSmall.lineHeight * fontScale) / 2;
 
   return (
     <View>
       <Text
         role="heading"
         variant="titleSmall"
-        style={[styles.legend, { color: colors.primary, backgroundColor: colors.background }]}
+        style={[
+          styles.legend,
+          { marginBottom, color: colors.primary, backgroundColor: colors.background },
+        ]}
       >
         {legend}
       </Text>
-      <View style={[styles.body, { borderColor: colors.outlineVariant }]}>{children}</View>
+      <View
+        style={[styles.body, { borderColor: colors.outlineVariant, paddingTop: 8 * fontScale }]}
+      >
+        {children}
+      </View>
     </View>
   );
 }
@@ -33,8 +42,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     zIndex: 1,
     marginLeft: 10,
-    marginBottom: -10,
     paddingHorizontal: 7,
   },
-  body: { borderWidth: 1, borderRadius: RADIUS, paddingTop: 8, overflow: 'hidden' },
+  body: { borderWidth: 1, borderRadius: RADIUS, overflow: 'hidden' },
 });

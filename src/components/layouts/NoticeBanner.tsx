@@ -8,6 +8,7 @@ import { GAP, GUTTER, RADIUS, type Tone } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { FadeInView } from './FadeInView';
+import { LiveRegion } from './LiveRegion';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   primary: 'information-outline',
@@ -35,13 +36,13 @@ export function NoticeBanner({
   const accentColor = tone === 'primary' ? colors.onPrimaryContainer : colors[tone];
 
   return (
-    <FadeInView
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: colors[`${tone}Container`] }]}
-    >
+    <FadeInView style={[styles.banner, { backgroundColor: colors[`${tone}Container`] }]}>
       <Icon source={icon} size={22} color={accentColor} />
       <View style={styles.content}>
-        <Text variant="titleMedium">{title}</Text>
+        {/* The body can hold an age, which would be announced each minute. */}
+        <LiveRegion>
+          <Text variant="titleMedium">{title}</Text>
+        </LiveRegion>
         <Text variant="bodyMedium">{body}</Text>
         {actions.length > 0 && (
           <View style={styles.actions}>

@@ -25,7 +25,12 @@ export function ScrollScreen({ header, footer, children }: ScrollScreenProps): R
       {header}
       <View style={styles.body}>
         <ScrollView keyboardShouldPersistTaps="handled" style={styles.screen}>
-          <ContentColumn style={styles.content}>{children}</ContentColumn>
+          <ContentColumn
+            innerSide={footer && isLandscape ? 'right' : undefined}
+            style={styles.content}
+          >
+            {children}
+          </ContentColumn>
         </ScrollView>
         {footer && isLandscape ? (
           <View style={[styles.sideFooter, { marginRight: insets.right }]}>{footer}</View>

@@ -1,8 +1,8 @@
 import { type PropsWithChildren, type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Portal, Snackbar } from 'react-native-paper';
+import { Snackbar } from 'react-native-paper';
 
-import { MAX_CONTENT_WIDTH, RADIUS } from '@/constants/theme';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, RADIUS } from '@/constants/theme';
 import {
   type ShowSnackbar,
   type SnackbarAction,
@@ -18,7 +18,6 @@ interface SnackbarMessage {
   action?: SnackbarAction;
 }
 
-/** Hosts its own portal, so that dialogs can reach the context and stay below the snackbar. */
 export function SnackbarProvider({ children }: PropsWithChildren): ReactElement {
   const [message, setMessage] = useState<SnackbarMessage>({ id: 0, text: '' });
   const [isVisible, setIsVisible] = useState(false);
@@ -30,11 +29,11 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
 
   return (
     <SnackbarContext value={showSnackbar}>
-      <Portal.Host>{children}</Portal.Host>
+      {children}
       <Snackbar
         key={message.id}
         visible={isVisible}
-        action={message.action}
+        action={message.action && { ...message.action, contentStyle: styles.action }}
         duration={DURATION_MS}
         onDismiss={() => setIsVisible(false)}
         wrapperStyle={styles.wrapper}
@@ -49,4 +48,5 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
 const styles = StyleSheet.create({
   wrapper: { bottom: TAB_BAR_HEIGHT, maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   snackbar: { borderRadius: RADIUS },
+  action: { minHeight: MIN_TOUCH_TARGET },
 });

@@ -4,13 +4,17 @@ import { Divider } from 'react-native-paper';
 
 import { GUTTER } from '@/constants/theme';
 
+export function RowDivider(): ReactElement {
+  return <Divider bold style={styles.divider} />;
+}
+
 /** Draws a divider between rows. */
 export function RowGroup({ children }: PropsWithChildren): ReactElement {
   return (
     <View>
       {Children.map(Children.toArray(children), (row, index) => (
         <>
-          {index > 0 && <Divider bold style={styles.divider} />}
+          {index > 0 && <RowDivider />}
           {row}
         </>
       ))}

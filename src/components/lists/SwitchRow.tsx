@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Switch, TouchableRipple } from 'react-native-paper';
+import { Switch } from 'react-native-paper';
 
+import { TouchTarget } from '@/components/forms/TouchTarget';
 import { useSaveSettings } from '@/hooks/useSaveSettings';
 import { useSetting } from '@/hooks/useSetting';
-import { useTapFeedback } from '@/hooks/useTapFeedback';
 
 import { RowContent, type RowProps } from './RowContent';
 
@@ -16,15 +16,14 @@ interface SwitchRowProps extends RowProps {
 export function SwitchRow({ settingKey, ...rowProps }: SwitchRowProps): ReactElement {
   const isOn = useSetting(settingKey);
   const saveSettings = useSaveSettings();
-  const handlePress = useTapFeedback(() => saveSettings({ [settingKey]: !isOn }));
 
   return (
-    <TouchableRipple
+    <TouchTarget
       role="switch"
       aria-label={rowProps.title}
       aria-checked={isOn}
       accessibilityHint={rowProps.description}
-      onPress={handlePress}
+      onPress={() => saveSettings({ [settingKey]: !isOn })}
     >
       <RowContent
         {...rowProps}
@@ -34,7 +33,7 @@ export function SwitchRow({ settingKey, ...rowProps }: SwitchRowProps): ReactEle
           </View>
         }
       />
-    </TouchableRipple>
+    </TouchTarget>
   );
 }
 

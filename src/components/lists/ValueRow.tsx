@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 
-import { useTapFeedback } from '@/hooks/useTapFeedback';
+import { TouchTarget } from '@/components/forms/TouchTarget';
 
 import { RowContent, type RowProps } from './RowContent';
 
@@ -13,15 +12,14 @@ interface ValueRowProps extends RowProps {
 }
 
 export function ValueRow({ onPress, ...contentProps }: ValueRowProps): ReactElement {
-  const handlePress = useTapFeedback(onPress);
   const { title, description, value } = contentProps;
   const label = [title, description, value].filter(Boolean).join(', ');
   const content = <RowContent {...contentProps} />;
 
   return onPress ? (
-    <TouchableRipple role="button" aria-label={label} onPress={handlePress}>
+    <TouchTarget aria-label={label} onPress={onPress}>
       {content}
-    </TouchableRipple>
+    </TouchTarget>
   ) : (
     <View accessible aria-label={label}>
       {content}

@@ -1,12 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal, Text } from 'react-native-paper';
 
 import { FadeInView } from '@/components/layouts/FadeInView';
 import { IconAvatar } from '@/components/layouts/IconAvatar';
 import { SecondaryText } from '@/components/layouts/SecondaryText';
 import type { IconName } from '@/constants/icons';
-import { GAP, GUTTER, type Tone } from '@/constants/theme';
+import { GAP, GUTTER, MAX_HEADLINE_FONT_SCALE, type Tone } from '@/constants/theme';
+import { useRegisterDialog } from '@/contexts/DialogContext';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 const PADDING = 20;
@@ -24,7 +26,7 @@ export interface AppDialogProps {
   children?: ReactNode;
 }
 
-/** A dialog that is open for as long as it is mounted. Its content has no navigation context. */
+/** Open while it is mounted and its screen is focused. Its content has no navigation context. */
 export function AppDialog({
   title,
   subtitle,
@@ -34,8 +36,21 @@ export function AppDialog({
   onDismiss,
   hasUnsavedInput = false,
   children,
-}: AppDialogProps): ReactElement {
+}: AppDialogProps): ReactElement | null {
   const { colors } = useAppTheme();
+  const isScreenFocused = useIsFocused();
+  const registerDialog = useRegisterDialog();
+
+  useEffect(
+    () => (isScreenFocused ? registerDialog() : undefined),
+    [isScreenFocused, registerDialog],
+  );
+  // `KeyboardAvoidingView` does not see a keyboard that opened before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
+
+  if (!isScreenFocused) {
+    return null;
+  }
 
   return (
     <Portal>
@@ -58,7 +73,12 @@ export function AppDialog({
                 <View style={styles.header}>
                   {icon && <IconAvatar icon={icon} tone={tone} />}
                   <View style={styles.titles}>
-                    <Text role="heading" variant="headlineSmall" style={{ color: colors[tone] }}>
+                    <Text
+                      role="heading"
+                      variant="headlineSmall"
+                      maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+                      style={{ color: colors[tone] }}
+                    >
                       {title}
                     </Text>
                     {subtitle ? <SecondaryText>{subtitle}</SecondaryText> : null}

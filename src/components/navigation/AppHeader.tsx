@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Appbar } from 'react-native-paper';
 
+import { MAX_HEADLINE_FONT_SCALE } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
@@ -22,7 +23,11 @@ export function AppHeader({ title, hasBackAction, children }: AppHeaderProps): R
       {hasBackAction && (
         <HeaderAction isLeading icon="arrow-left" label="Back" onPress={navigation.goBack} />
       )}
-      <Appbar.Content title={title} color={colors.onBrand} titleMaxFontSizeMultiplier={1.4} />
+      <Appbar.Content
+        title={title}
+        color={colors.onBrand}
+        titleMaxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+      />
       {children}
     </Appbar.Header>
   );

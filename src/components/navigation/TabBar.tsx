@@ -30,6 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       navigationState={{ index: state.index, routes }}
       safeAreaInsets={insets}
       keyboardHidesNavigationBar={false}
+      labelMaxFontSizeMultiplier={1.4}
       onTabPress={({ route }) => {
         haptics.playEffect('tap');
         navigation.navigate(route.title);

@@ -4,6 +4,7 @@ import { Appbar } from 'react-native-paper';
 
 import { ActionButton } from '@/components/forms/ActionButton';
 import { EmptyState } from '@/components/layouts/EmptyState';
+import { MAX_HEADLINE_FONT_SCALE } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 interface ErrorScreenProps {
@@ -19,7 +20,11 @@ export function ErrorScreen({ title, body, onRetry }: ErrorScreenProps): ReactEl
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       <Appbar.Header mode="small" style={{ backgroundColor: colors.brand }}>
-        <Appbar.Content title="Sixpip" color={colors.onBrand} />
+        <Appbar.Content
+          title="Sixpip"
+          color={colors.onBrand}
+          titleMaxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+        />
       </Appbar.Header>
       <EmptyState icon="clock-alert-outline" tone="error" title={title} body={body}>
         <ActionButton icon="refresh" label="Try again" onPress={onRetry} />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { describeManualPrecision } from '@/components/clock/readingLabels';
 import { SwitchRow } from '@/components/lists/SwitchRow';
 import { useSetting } from '@/hooks/useSetting';
 
@@ -11,7 +12,7 @@ export function ResetsSecondsRow(): ReactElement {
       settingKey="resetsSeconds"
       icon="restore"
       title="Device resets seconds"
-      description={resetsSeconds ? 'Plays six pips · ±1 s' : 'No pips · up to 30 s'}
+      description={`${resetsSeconds ? 'Plays six pips' : 'No pips'} · ${describeManualPrecision(resetsSeconds)}`}
     />
   );
 }

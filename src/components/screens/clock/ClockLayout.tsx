@@ -33,7 +33,9 @@ export function ClockLayout({ children }: PropsWithChildren): ReactElement {
           <ClockFace size={Math.min(availableHeight, width * 0.36)} />
         </View>
         <ScrollView style={styles.cardPane}>
-          <ContentColumn style={styles.landscapeCards}>{children}</ContentColumn>
+          <ContentColumn innerSide="left" style={styles.landscapeCards}>
+            {children}
+          </ContentColumn>
         </ScrollView>
       </View>
     );

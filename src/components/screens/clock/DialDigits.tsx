@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
 
+import { TickingText } from '@/components/clock/TickingText';
+import { TouchTarget } from '@/components/forms/TouchTarget';
 import { LARGE_RADIUS } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useClockActions } from '@/hooks/useClockActions';
 import { useClockReading } from '@/hooks/useClockReading';
-import { useTapFeedback } from '@/hooks/useTapFeedback';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { getDigitsPattern } from '@/utils/formatTime';
 
@@ -18,7 +18,6 @@ export function DialDigits({ fontSize }: { fontSize: number }): ReactElement {
   const { referenceEpochMs } = useClockReading(TENTH_OF_SECOND_MS);
   const { clock24, formatInZone, formatTime } = useTimeFormat();
   const { toggleFormat } = useClockActions();
-  const handlePress = useTapFeedback(toggleFormat.onPress);
 
   function renderText(
     pattern: string,
@@ -28,26 +27,24 @@ export function DialDigits({ fontSize }: { fontSize: number }): ReactElement {
   ): ReactElement {
     const size = fontSize * sizeRatio;
     return (
-      <Text
+      <TickingText
         testID={testID}
         variant="displayMedium"
         allowFontScaling={false}
         style={{ color, fontSize: size, lineHeight: size * 1.25 }}
       >
         {formatInZone(referenceEpochMs, pattern)}
-      </Text>
+      </TickingText>
     );
   }
 
   return (
-    <TouchableRipple
-      borderless
-      role="button"
+    <TouchTarget
       // Minutes only, so that a screen reader does not announce each tick.
       aria-label={`Time, ${formatTime(referenceEpochMs)}`}
       accessibilityHint={toggleFormat.label}
-      rippleColor={colors.brandOutline}
-      onPress={handlePress}
+      contentColor={colors.onBrand}
+      onPress={toggleFormat.onPress}
       style={styles.button}
     >
       <View style={styles.row}>
@@ -57,7 +54,7 @@ export function DialDigits({ fontSize }: { fontSize: number }): ReactElement {
           {renderText('.S', 0.45, colors.onBrandVariant)}
         </View>
       </View>
-    </TouchableRipple>
+    </TouchTarget>
   );
 }
 

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
 
+import { formatSpokenAge, UNSYNCED_LABELS } from '@/components/clock/readingLabels';
+import { TickingText } from '@/components/clock/TickingText';
+import { TouchTarget } from '@/components/forms/TouchTarget';
 import { LARGE_RADIUS, MIN_TOUCH_TARGET } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useClockActions } from '@/hooks/useClockActions';
 import { useSetting } from '@/hooks/useSetting';
-import { useTapFeedback } from '@/hooks/useTapFeedback';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import type { ClockReading } from '@/models/ClockReading';
 import { formatAge } from '@/utils/formatDuration';
@@ -21,38 +22,32 @@ export function DialStatusLine({ reading, maxWidth }: DialStatusLineProps): Reac
   const { formatInZone } = useTimeFormat();
   const statusShows = useSetting('statusShows');
   const { toggleStatusLine } = useClockActions();
-  const handlePress = useTapFeedback(toggleStatusLine.onPress);
 
-  function getStatusText(): string {
-    switch (reading.status) {
-      case 'neverSynced':
-        return 'Not synced yet';
-      case 'notCheckedSinceRestart':
-        return 'Not checked since restart';
-      case 'synced':
-        return statusShows === 'date'
-          ? formatInZone(reading.referenceEpochMs, 'EEEE, d MMMM')
-          : `Synced ${formatAge(reading.ageMs)}`;
+  function getStatusText(formatSyncAge: (ageMs: number) => string): string {
+    if (reading.status !== 'synced') {
+      return UNSYNCED_LABELS[reading.status];
     }
+    return statusShows === 'date'
+      ? formatInZone(reading.referenceEpochMs, 'EEEE, d MMMM')
+      : `Synced ${formatSyncAge(reading.ageMs)}`;
   }
 
   return (
-    <TouchableRipple
-      borderless
-      role="button"
+    <TouchTarget
+      aria-label={getStatusText(formatSpokenAge)}
       accessibilityHint={toggleStatusLine.label}
-      rippleColor={colors.brandOutline}
-      onPress={handlePress}
+      contentColor={colors.onBrand}
+      onPress={toggleStatusLine.onPress}
       style={[styles.button, { maxWidth }]}
     >
-      <Text
+      <TickingText
         variant="bodyLarge"
         maxFontSizeMultiplier={1.2}
         style={[styles.text, { color: colors.onBrand }]}
       >
-        {getStatusText()}
-      </Text>
-    </TouchableRipple>
+        {getStatusText(formatAge)}
+      </TickingText>
+    </TouchTarget>
   );
 }
 

@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
 import { OffsetStatusChip } from '@/components/clock/OffsetStatusChip';
 import { SyncProgressBar } from '@/components/clock/SyncProgressBar';
+import { TouchTarget } from '@/components/forms/TouchTarget';
 import { CardHeading } from '@/components/layouts/CardHeading';
 import { FadeInView } from '@/components/layouts/FadeInView';
 import { SecondaryText } from '@/components/layouts/SecondaryText';
 import { SurfaceCard } from '@/components/layouts/SurfaceCard';
+import { MAX_HEADLINE_FONT_SCALE } from '@/constants/theme';
 import { MINUTE_MS } from '@/constants/time';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useClockReading } from '@/hooks/useClockReading';
 import { useSync } from '@/hooks/useSync';
-import { useTapFeedback } from '@/hooks/useTapFeedback';
 import type { ClockReading } from '@/models/ClockReading';
 import { describeOffset, formatErrorBound, formatOffset, NO_VALUE } from '@/utils/formatDuration';
 
@@ -21,7 +22,9 @@ function explainReading(reading: ClockReading): string {
     case 'neverSynced':
       return 'Sync to see how far off your phone is.';
     case 'notCheckedSinceRestart':
-      return `Your phone was ${describeOffset(reading.offsetMs)} before it restarted.`;
+      return reading.offsetMs === null
+        ? 'The clock may have changed at the restart. Sync to see how far off it is.'
+        : `Your phone is probably ${describeOffset(reading.offsetMs)}. Sync to check.`;
     case 'synced':
       return `Your phone is ${describeOffset(reading.offsetMs)}, give or take ${formatErrorBound(reading.errorBoundMs)}.`;
   }
@@ -31,23 +34,25 @@ export function OffsetCard(): ReactElement {
   const { colors } = useAppTheme();
   const reading = useClockReading(MINUTE_MS);
   const { isSyncing, progress, runSync } = useSync();
-  const handlePress = useTapFeedback(() => runSync('syncNow'));
   const offsetMs =
     progress?.offsetMs ?? (reading.status === 'neverSynced' ? null : reading.offsetMs);
 
   return (
     <SurfaceCard isFlush isRaised>
-      <TouchableRipple
-        role="button"
+      <TouchTarget
         accessibilityHint="Syncs now"
         disabled={isSyncing}
-        onPress={handlePress}
+        onPress={() => runSync('syncNow')}
       >
         <View style={styles.content}>
           <CardHeading label="Offset">
             {!isSyncing && <OffsetStatusChip reading={reading} />}
           </CardHeading>
-          <Text variant="headlineLarge" style={isSyncing && { color: colors.onSurfaceVariant }}>
+          <Text
+            variant="headlineLarge"
+            maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+            style={isSyncing && { color: colors.onSurfaceVariant }}
+          >
             {offsetMs === null ? NO_VALUE : formatOffset(offsetMs, 3)}
           </Text>
           {isSyncing ? (
@@ -58,7 +63,7 @@ export function OffsetCard(): ReactElement {
             </FadeInView>
           )}
         </View>
-      </TouchableRipple>
+      </TouchTarget>
     </SurfaceCard>
   );
 }

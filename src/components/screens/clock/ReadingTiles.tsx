@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { TickingText } from '@/components/clock/TickingText';
 import { SectionLabel } from '@/components/layouts/SectionLabel';
 import { SurfaceCard } from '@/components/layouts/SurfaceCard';
 import { GAP } from '@/constants/theme';
@@ -29,10 +30,12 @@ function DeviceTimeDigits(): ReactElement {
   const { clock24, formatInZone, formatTime } = useTimeFormat();
 
   return (
-    <Text testID="device-time" variant="headlineSmall" aria-label={formatTime(deviceEpochMs)}>
-      {formatInZone(deviceEpochMs, getDigitsPattern(clock24, 'seconds'))}
-      {!clock24 && <Text variant="labelMedium">{formatInZone(deviceEpochMs, ' a')}</Text>}
-    </Text>
+    <View importantForAccessibility="yes" aria-label={formatTime(deviceEpochMs)}>
+      <TickingText testID="device-time" variant="headlineSmall">
+        {formatInZone(deviceEpochMs, getDigitsPattern(clock24, 'seconds'))}
+        {!clock24 && <Text variant="labelMedium">{formatInZone(deviceEpochMs, ' a')}</Text>}
+      </TickingText>
+    </View>
   );
 }
 

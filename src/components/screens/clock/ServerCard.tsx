@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 
+import { TouchTarget } from '@/components/forms/TouchTarget';
 import { SecondaryText } from '@/components/layouts/SecondaryText';
 import { SurfaceCard } from '@/components/layouts/SurfaceCard';
 import { GAP, GUTTER } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useSetting } from '@/hooks/useSetting';
-import { useTapFeedback } from '@/hooks/useTapFeedback';
 import type { ServerInfo } from '@/models/ServerInfo';
 
 interface ServerCardProps {
@@ -18,11 +18,10 @@ interface ServerCardProps {
 export function ServerCard({ serverInfo, onPress }: ServerCardProps): ReactElement {
   const { colors } = useAppTheme();
   const server = useSetting('server');
-  const handlePress = useTapFeedback(onPress);
 
   return (
     <SurfaceCard isFlush>
-      <TouchableRipple role="button" accessibilityHint="Opens server details" onPress={handlePress}>
+      <TouchTarget accessibilityHint="Opens server details" onPress={onPress}>
         <View style={styles.row}>
           <Icon source="server-network" size={22} color={colors.primary} />
           <Text variant="titleMedium" style={styles.server}>
@@ -33,7 +32,7 @@ export function ServerCard({ serverInfo, onPress }: ServerCardProps): ReactEleme
           )}
           <Icon source="chevron-right" size={22} color={colors.onSurfaceVariant} />
         </View>
-      </TouchableRipple>
+      </TouchTarget>
     </SurfaceCard>
   );
 }

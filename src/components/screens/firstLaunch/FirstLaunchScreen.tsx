@@ -1,5 +1,12 @@
 import { type ReactElement, useRef } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ContentColumn } from '@/components/layouts/ContentColumn';
@@ -19,13 +26,16 @@ export function FirstLaunchScreen(): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
   const { access, isAskingForNotifications, probeRoot, submitServer, answerNotificationQuestion } =
     useFirstLaunch();
 
-  // The input and its button are last, so the end of the content is what must clear the keyboard.
-  function scrollAboveKeyboard(): void {
-    if (Keyboard.isVisible()) {
-      scrollViewRef.current?.scrollToEnd();
+  // The keyboard shrinks the viewport. With the input at its top, the error and the button fit too.
+  function scrollToFocusedInput(): void {
+    if (Keyboard.isVisible() && contentRef.current) {
+      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) =>
+        scrollViewRef.current?.scrollTo({ y: top - GUTTER }),
+      );
     }
   }
 
@@ -35,21 +45,22 @@ export function FirstLaunchScreen(): ReactElement {
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
-        onLayout={scrollAboveKeyboard}
-        contentContainerStyle={{ paddingBottom: insets.bottom + GUTTER }}
+        onLayout={scrollToFocusedInput}
       >
-        <WelcomeHero />
-        <FadeInView>
-          <ContentColumn>
-            <SurfaceCard isRaised style={styles.card}>
-              <RootProbeResult access={access} onProbeAgain={probeRoot} />
-              <ServerForm canSubmit={access !== null} onSubmit={submitServer} />
-            </SurfaceCard>
-            <SecondaryText style={styles.privacyNote}>
-              No account and no tracking. Sixpip talks only to the time server you choose.
-            </SecondaryText>
-          </ContentColumn>
-        </FadeInView>
+        <View ref={contentRef} style={{ paddingBottom: insets.bottom + GUTTER }}>
+          <WelcomeHero />
+          <FadeInView>
+            <ContentColumn>
+              <SurfaceCard isRaised style={styles.card}>
+                <RootProbeResult access={access} onProbeAgain={probeRoot} />
+                <ServerForm canSubmit={access !== null} onSubmit={submitServer} />
+              </SurfaceCard>
+              <SecondaryText style={styles.privacyNote}>
+                No account and no tracking. Sixpip talks only to the time server you choose.
+              </SecondaryText>
+            </ContentColumn>
+          </FadeInView>
+        </View>
       </ScrollView>
       {isAskingForNotifications && (
         <ConfirmDialog

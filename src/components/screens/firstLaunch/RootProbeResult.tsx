@@ -5,6 +5,7 @@ import { ActivityIndicator, Text } from 'react-native-paper';
 import { LinkButton } from '@/components/forms/LinkButton';
 import { FadeInView } from '@/components/layouts/FadeInView';
 import { IconAvatar } from '@/components/layouts/IconAvatar';
+import { LiveRegion } from '@/components/layouts/LiveRegion';
 import { SecondaryText } from '@/components/layouts/SecondaryText';
 import { ROOT_PROBE_MESSAGE } from '@/constants/rootAccess';
 import { GAP } from '@/constants/theme';
@@ -43,13 +44,13 @@ export function RootProbeResult({ access, onProbeAgain }: RootProbeResultProps):
   const { title, body } = result ?? ROOT_PROBE_MESSAGE;
 
   return (
-    <FadeInView key={access} aria-live="polite" style={styles.row}>
+    <FadeInView key={access} style={styles.row}>
       {result ? (
         <IconAvatar icon={result.icon} tone={result.tone} />
       ) : (
         <ActivityIndicator style={styles.spinner} />
       )}
-      <View style={styles.text}>
+      <LiveRegion style={styles.text}>
         <Text variant="titleMedium" style={styles.title}>
           {title}
         </Text>
@@ -59,7 +60,7 @@ export function RootProbeResult({ access, onProbeAgain }: RootProbeResultProps):
             <LinkButton label="Check root again" onPress={onProbeAgain} />
           </View>
         )}
-      </View>
+      </LiveRegion>
     </FadeInView>
   );
 }

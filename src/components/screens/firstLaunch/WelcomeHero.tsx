@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
-import { SecondsDial } from '@/components/clock/SecondsDial';
+import { DialFrame } from '@/components/clock/DialFrame';
 import { Hero } from '@/components/layouts/Hero';
 import { GUTTER } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -12,12 +12,9 @@ export function WelcomeHero(): ReactElement {
 
   return (
     <Hero style={styles.hero}>
-      <View>
-        <SecondsDial isOnBrand size={128} second={null} />
-        <View style={[StyleSheet.absoluteFill, styles.markCenter]}>
-          <Icon source="check-bold" size={52} color={colors.onBrand} />
-        </View>
-      </View>
+      <DialFrame isOnBrand size={128} second={null}>
+        <Icon source="check-bold" size={52} color={colors.onBrand} />
+      </DialFrame>
       <Text role="heading" variant="headlineLarge" style={[styles.name, { color: colors.onBrand }]}>
         Sixpip
       </Text>
@@ -30,7 +27,6 @@ export function WelcomeHero(): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { paddingTop: 24, paddingHorizontal: GUTTER },
-  markCenter: { alignItems: 'center', justifyContent: 'center' },
   name: { marginTop: 8 },
   tagline: { textAlign: 'center', marginBottom: 8 },
 });

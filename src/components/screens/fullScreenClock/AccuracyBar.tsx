@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Icon, Text, TouchableRipple } from 'react-native-paper';
+import { ActivityIndicator, Icon } from 'react-native-paper';
 
+import { formatSpokenAge, UNSYNCED_LABELS } from '@/components/clock/readingLabels';
+import { TickingText } from '@/components/clock/TickingText';
+import { TouchTarget } from '@/components/forms/TouchTarget';
 import { MIN_TOUCH_TARGET } from '@/constants/theme';
 import { SECOND_MS } from '@/constants/time';
 import { useServices } from '@/contexts/ServicesContext';
@@ -9,19 +12,13 @@ import { useSnackbar } from '@/contexts/SnackbarContext';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useClockReading } from '@/hooks/useClockReading';
 import { useSync } from '@/hooks/useSync';
-import { useTapFeedback } from '@/hooks/useTapFeedback';
 import type { ClockReading } from '@/models/ClockReading';
 import { formatAge, formatErrorBound } from '@/utils/formatDuration';
 
-function describeAccuracy(reading: ClockReading): string {
-  switch (reading.status) {
-    case 'neverSynced':
-      return 'Not synced yet';
-    case 'notCheckedSinceRestart':
-      return 'Not checked since restart';
-    case 'synced':
-      return `±${formatErrorBound(reading.errorBoundMs)} · synced ${formatAge(reading.ageMs)}`;
-  }
+function describeAccuracy(reading: ClockReading, formatSyncAge: (ageMs: number) => string): string {
+  return reading.status === 'synced'
+    ? `±${formatErrorBound(reading.errorBoundMs)} · synced ${formatSyncAge(reading.ageMs)}`
+    : UNSYNCED_LABELS[reading.status];
 }
 
 /** Shows the error bound and the age of the last sync. A tap syncs. */
@@ -32,23 +29,22 @@ export function AccuracyBar(): ReactElement {
   const { isSyncing, runSync } = useSync();
   const showSnackbar = useSnackbar();
 
-  const handlePress = useTapFeedback(async () => {
+  async function syncAndReportFailure(): Promise<void> {
     await runSync('syncNow');
     const failure = sync.getState().lastOutcome?.failure;
     if (failure) {
       showSnackbar(`${failure.message}. ${failure.advice}`);
     }
-  });
+  }
 
   return (
-    <TouchableRipple
-      borderless
-      role="button"
+    <TouchTarget
+      aria-label={describeAccuracy(reading, formatSpokenAge)}
       accessibilityHint="Syncs now"
       aria-busy={isSyncing}
       disabled={isSyncing}
-      rippleColor={colors.brandOutline}
-      onPress={handlePress}
+      contentColor={colors.onBrand}
+      onPress={syncAndReportFailure}
       style={[styles.bar, { borderColor: colors.brandOutline }]}
     >
       <View style={styles.content}>
@@ -57,16 +53,16 @@ export function AccuracyBar(): ReactElement {
         ) : (
           <Icon source="alert" size={20} color={colors.pipAccent} />
         )}
-        <Text variant="titleSmall" style={[styles.text, { color: colors.onBrand }]}>
-          {describeAccuracy(reading)}
-        </Text>
+        <TickingText variant="titleSmall" style={[styles.text, { color: colors.onBrand }]}>
+          {describeAccuracy(reading, formatAge)}
+        </TickingText>
         {isSyncing ? (
           <ActivityIndicator size={20} color={colors.onBrandVariant} />
         ) : (
           <Icon source="sync" size={20} color={colors.onBrandVariant} />
         )}
       </View>
-    </TouchableRipple>
+    </TouchTarget>
   );
 }
 

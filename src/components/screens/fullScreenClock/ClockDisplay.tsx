@@ -2,23 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { getTimeSourceLabel } from '@/components/clock/readingLabels';
 import { SectionLabel } from '@/components/layouts/SectionLabel';
 import { SECOND_MS } from '@/constants/time';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useClockReading } from '@/hooks/useClockReading';
-import type { ClockReading } from '@/models/ClockReading';
 import type { DisplayZone } from '@/models/DisplayZone';
 import { formatAtOffset, FULL_DATE_PATTERN } from '@/utils/formatTime';
 
 import { DIGITS_WIDTH_EM, LargeDigits } from './LargeDigits';
 import { SecondsScale } from './SecondsScale';
 import { WatchFace } from './WatchFace';
-
-const SOURCE_LABELS: Record<ClockReading['status'], string> = {
-  neverSynced: 'Device time',
-  notCheckedSinceRestart: 'Estimated time',
-  synced: 'Reference time',
-};
 
 interface ClockDisplayProps {
   zone: DisplayZone;
@@ -29,7 +23,8 @@ interface ClockDisplayProps {
 
 export function ClockDisplay({ zone, width, height }: ClockDisplayProps): ReactElement {
   const { colors } = useAppTheme();
-  const { status, referenceEpochMs } = useClockReading(SECOND_MS);
+  const reading = useClockReading(SECOND_MS);
+  const { referenceEpochMs } = reading;
   const offsetMin = zone.getOffsetMin(referenceEpochMs);
   const localEpochSeconds = Math.floor(referenceEpochMs / SECOND_MS) + offsetMin * 60;
   const isLandscape = width > height;
@@ -46,7 +41,7 @@ export function ClockDisplay({ zone, width, height }: ClockDisplayProps): ReactE
         </View>
       )}
       <SectionLabel isOnBrand style={styles.centeredText}>
-        {SOURCE_LABELS[status]} · {zone.getAbbreviation(referenceEpochMs)}
+        {getTimeSourceLabel(reading)} · {zone.getAbbreviation(referenceEpochMs)}
       </SectionLabel>
       <LargeDigits zone={zone} fontSize={fontSize} />
       {isLandscape && (

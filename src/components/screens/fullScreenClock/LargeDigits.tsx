@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextStyle, View } from 'react-native';
+import { StyleSheet, type TextStyle, View } from 'react-native';
 
+import { TickingText } from '@/components/clock/TickingText';
 import { FONT_FAMILY } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useClockReading } from '@/hooks/useClockReading';
@@ -30,12 +31,12 @@ export function LargeDigits({ zone, fontSize }: LargeDigitsProps): ReactElement 
   function renderPart(pattern: string, sizeRatio: number, style: TextStyle): ReactElement {
     const size = fontSize * sizeRatio;
     return (
-      <Text
+      <TickingText
         allowFontScaling={false}
         style={[styles.part, { fontSize: size, lineHeight: size * 1.15 }, style]}
       >
         {formatAtOffset(referenceEpochMs, offsetMin, pattern)}
-      </Text>
+      </TickingText>
     );
   }
 

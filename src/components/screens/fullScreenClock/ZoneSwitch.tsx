@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
+import { TouchTarget } from '@/components/forms/TouchTarget';
 import { MIN_TOUCH_TARGET } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import { useTapFeedback } from '@/hooks/useTapFeedback';
 
 interface SegmentProps {
   label: string;
@@ -14,16 +14,14 @@ interface SegmentProps {
 
 function Segment({ label, isSelected, onPress }: SegmentProps): ReactElement {
   const { colors } = useAppTheme();
-  const handlePress = useTapFeedback(onPress);
 
   return (
-    <TouchableRipple
-      borderless
+    <TouchTarget
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      rippleColor={colors.brandOutline}
-      onPress={handlePress}
+      contentColor={colors.onBrand}
+      onPress={onPress}
       style={styles.segment}
     >
       <View style={[styles.fill, isSelected && { backgroundColor: colors.onBrand }]}>
@@ -35,7 +33,7 @@ function Segment({ label, isSelected, onPress }: SegmentProps): ReactElement {
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </TouchTarget>
   );
 }
 

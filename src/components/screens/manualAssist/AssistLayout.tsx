@@ -1,11 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { ScrollScreen } from '@/components/layouts/ScrollScreen';
 import { AppHeader } from '@/components/navigation/AppHeader';
-import { GUTTER } from '@/constants/theme';
-import { useAppTheme } from '@/hooks/useAppTheme';
+import { HeaderSpinner } from '@/components/navigation/HeaderSpinner';
 
 interface AssistLayoutProps {
   /** Shows a spinner in the app bar, where it moves no content. */
@@ -15,20 +12,11 @@ interface AssistLayoutProps {
 }
 
 export function AssistLayout({ isRefreshing, footer, children }: AssistLayoutProps): ReactElement {
-  const { colors } = useAppTheme();
-
   return (
     <ScrollScreen
       header={
         <AppHeader title="Set manually" hasBackAction>
-          {isRefreshing && (
-            <ActivityIndicator
-              aria-label="Refreshing the exact time"
-              size={20}
-              color={colors.onBrand}
-              style={styles.spinner}
-            />
-          )}
+          {isRefreshing && <HeaderSpinner label="Refreshing the exact time" />}
         </AppHeader>
       }
       footer={footer}
@@ -37,7 +25,3 @@ export function AssistLayout({ isRefreshing, footer, children }: AssistLayoutPro
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { marginHorizontal: GUTTER },
-});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
+import { TouchTarget } from '@/components/forms/TouchTarget';
 import { SurfaceCard } from '@/components/layouts/SurfaceCard';
 import { RowContent, type RowProps } from '@/components/lists/RowContent';
 import { RowGroup } from '@/components/lists/RowGroup';
@@ -9,14 +10,12 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useOpenSystemPage } from '@/hooks/useOpenSystemPage';
 import { useOverlayPermission } from '@/hooks/useOverlayPermission';
-import { useTapFeedback } from '@/hooks/useTapFeedback';
 
 function PermissionRow({ onPress, ...rowProps }: RowProps & { onPress(): void }): ReactElement {
   const { colors } = useAppTheme();
-  const handlePress = useTapFeedback(onPress);
 
   return (
-    <TouchableRipple role="button" onPress={handlePress}>
+    <TouchTarget onPress={onPress}>
       <RowContent
         {...rowProps}
         control={
@@ -25,7 +24,7 @@ function PermissionRow({ onPress, ...rowProps }: RowProps & { onPress(): void })
           </Text>
         }
       />
-    </TouchableRipple>
+    </TouchTarget>
   );
 }
 

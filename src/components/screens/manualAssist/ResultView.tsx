@@ -6,7 +6,7 @@ import { ActionButton } from '@/components/forms/ActionButton';
 import { ButtonRow } from '@/components/forms/ButtonRow';
 import { SectionLabel } from '@/components/layouts/SectionLabel';
 import { SurfaceCard } from '@/components/layouts/SurfaceCard';
-import { GAP } from '@/constants/theme';
+import { GAP, MAX_HEADLINE_FONT_SCALE } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -28,7 +28,11 @@ function OffsetCell({ label, offsetMs, color }: OffsetCellProps): ReactElement {
   return (
     <View accessible style={styles.cell}>
       <SectionLabel style={styles.cellText}>{label}</SectionLabel>
-      <Text variant="headlineSmall" style={[styles.cellText, { color }]}>
+      <Text
+        variant="headlineSmall"
+        maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+        style={[styles.cellText, { color }]}
+      >
         {formatOffset(offsetMs)}
       </Text>
     </View>

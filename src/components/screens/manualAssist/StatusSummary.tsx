@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { DialFrame } from '@/components/clock/DialFrame';
 import { FadeInView } from '@/components/layouts/FadeInView';
 import { IconAvatar } from '@/components/layouts/IconAvatar';
+import { LiveRegion } from '@/components/layouts/LiveRegion';
 import { SecondaryText } from '@/components/layouts/SecondaryText';
 import type { IconName } from '@/constants/icons';
-import { GUTTER, type Tone } from '@/constants/theme';
+import { GUTTER, MAX_HEADLINE_FONT_SCALE, type Tone } from '@/constants/theme';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 const MAX_DIAL_SIZE = 200;
@@ -38,14 +39,19 @@ export function StatusSummary({ icon, tone, title, body }: StatusSummaryProps): 
       <DialFrame size={dialSize} second={null}>
         <IconAvatar icon={icon} tone={tone} size={Math.round(dialSize * 0.56)} />
       </DialFrame>
-      <View aria-live="polite" style={styles.text}>
-        <Text role="heading" variant="headlineMedium" style={textStyle}>
+      <LiveRegion style={styles.text}>
+        <Text
+          role="heading"
+          variant="headlineMedium"
+          maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+          style={textStyle}
+        >
           {title}
         </Text>
         <SecondaryText variant="bodyLarge" style={textStyle}>
           {body}
         </SecondaryText>
-      </View>
+      </LiveRegion>
     </FadeInView>
   );
 }

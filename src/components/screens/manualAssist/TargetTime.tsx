@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 
 import { SecondaryText } from '@/components/layouts/SecondaryText';
 import { SectionLabel } from '@/components/layouts/SectionLabel';
-import { RADIUS } from '@/constants/theme';
+import { MAX_HEADLINE_FONT_SCALE, RADIUS } from '@/constants/theme';
 import { MINUTE_MS } from '@/constants/time';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useAssistTarget } from '@/hooks/useAssistTarget';
@@ -31,7 +31,11 @@ export function TargetTime(): ReactElement {
           {timeText}
         </Text>
       </View>
-      <SecondaryText variant="bodyLarge" style={styles.date}>
+      <SecondaryText
+        variant="bodyLarge"
+        maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+        style={styles.date}
+      >
         {dateText}
       </SecondaryText>
     </View>

@@ -1,15 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { ActionButton } from '@/components/forms/ActionButton';
 import { EmptyState } from '@/components/layouts/EmptyState';
 import { AppHeader } from '@/components/navigation/AppHeader';
 import { HeaderAction } from '@/components/navigation/HeaderAction';
+import { HeaderSpinner } from '@/components/navigation/HeaderSpinner';
 import { type MenuAction, OverflowMenu } from '@/components/navigation/OverflowMenu';
-import { MIN_TOUCH_TARGET } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
-import { useAppTheme } from '@/hooks/useAppTheme';
 import { useExportHistory } from '@/hooks/useExportHistory';
 import { useSyncHistory } from '@/hooks/useSyncHistory';
 
@@ -18,7 +16,6 @@ import { EmptyHistory } from './EmptyHistory';
 import { HistoryList } from './HistoryList';
 
 export function StatsScreen(): ReactElement {
-  const { colors } = useAppTheme();
   const { history } = useServices();
   const { status, events } = useSyncHistory();
   const { isExporting, exportHistory } = useExportHistory();
@@ -48,7 +45,7 @@ export function StatsScreen(): ReactElement {
         tone="error"
         icon="database-alert-outline"
         title="Could not read your history"
-        body="Nothing was deleted. Free some storage on your phone, then try again."
+        body="Nothing was deleted. Free some storage, then try again."
       >
         <ActionButton icon="refresh" label="Try again" onPress={history.retryLoad} />
       </EmptyState>
@@ -58,14 +55,7 @@ export function StatsScreen(): ReactElement {
   return (
     <View style={styles.screen}>
       <AppHeader title="Stats">
-        {isExporting && (
-          <ActivityIndicator
-            aria-label="Exporting"
-            size={20}
-            color={colors.onBrand}
-            style={styles.progress}
-          />
-        )}
+        {isExporting && <HeaderSpinner label="Exporting" />}
         {hasEvents && !isExporting && <HeaderAction {...exportAction} />}
         {hasEvents && <OverflowMenu actions={[exportAction, clearAction]} />}
       </AppHeader>
@@ -77,5 +67,4 @@ export function StatsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  progress: { width: MIN_TOUCH_TARGET },
 });

@@ -5,6 +5,7 @@ import { Text } from 'react-native-paper';
 import { SyncProgressBar } from '@/components/clock/SyncProgressBar';
 import { CardHeading } from '@/components/layouts/CardHeading';
 import { FadeInView } from '@/components/layouts/FadeInView';
+import { LiveRegion } from '@/components/layouts/LiveRegion';
 import { SecondaryText } from '@/components/layouts/SecondaryText';
 import { StatusChip } from '@/components/layouts/StatusChip';
 import { SurfaceCard } from '@/components/layouts/SurfaceCard';
@@ -55,16 +56,18 @@ export function LastResultCard(): ReactElement {
   return (
     <SurfaceCard
       accessible
-      aria-live="polite"
+
       style={[styles.card, { borderLeftColor: colors[status.tone] }]}
     >
       <CardHeading label="Last result">
         <StatusChip {...status} />
       </CardHeading>
       <FadeInView style={failure && styles.failure}>
-        <Text variant={failure ? 'titleMedium' : 'headlineSmall'}>
-          {describeOutcome(lastOutcome)}
-        </Text>
+        <LiveRegion>
+          <Text variant={failure ? 'titleMedium' : 'headlineSmall'}>
+            {describeOutcome(lastOutcome)}
+          </Text>
+        </LiveRegion>
         {failure && <Text variant="bodyMedium">{failure.advice}</Text>}
         <SecondaryText>
           {formatAge(referenceEpochMs - event.at)} · {event.server}

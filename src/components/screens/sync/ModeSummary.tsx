@@ -2,17 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
+import { describeManualPrecision, UNSYNCED_LABELS } from '@/components/clock/readingLabels';
 import { SectionLabel } from '@/components/layouts/SectionLabel';
 import { SummaryCard } from '@/components/layouts/SummaryCard';
 import type { IconName } from '@/constants/icons';
 import { ON_TIME_LIMIT_MS } from '@/constants/status';
-import { GAP } from '@/constants/theme';
+import { GAP, MAX_HEADLINE_FONT_SCALE } from '@/constants/theme';
 import { MINUTE_MS } from '@/constants/time';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useClockReading } from '@/hooks/useClockReading';
+import { useHasRoot } from '@/hooks/useHasRoot';
 import { useSetting } from '@/hooks/useSetting';
 import type { ClockReading } from '@/models/ClockReading';
-import type { SyncMode } from '@/models/Settings';
 import { describeOffset, formatDuration } from '@/utils/formatDuration';
 
 interface ClockSummary {
@@ -21,12 +22,16 @@ interface ClockSummary {
   needsAttention: boolean;
 }
 
-function summarizeClock(reading: ClockReading, mode: SyncMode): ClockSummary {
+function summarizeClock(reading: ClockReading, hasRoot: boolean): ClockSummary {
   if (reading.status === 'neverSynced') {
-    return { headline: 'Not synced yet', icon: 'clock-outline', needsAttention: false };
+    return { headline: UNSYNCED_LABELS.neverSynced, icon: 'clock-outline', needsAttention: false };
   }
   if (reading.status === 'notCheckedSinceRestart') {
-    return { headline: 'Not checked since restart', icon: 'restart', needsAttention: true };
+    return {
+      headline: UNSYNCED_LABELS.notCheckedSinceRestart,
+      icon: 'restart',
+      needsAttention: true,
+    };
   }
   if (Math.abs(reading.offsetMs) >= ON_TIME_LIMIT_MS) {
     return {
@@ -35,7 +40,7 @@ function summarizeClock(reading: ClockReading, mode: SyncMode): ClockSummary {
       needsAttention: true,
     };
   }
-  return mode === 'root'
+  return hasRoot
     ? { headline: 'Your clock is set', icon: 'shield-check', needsAttention: false }
     : { headline: 'Your clock is right', icon: 'clock-check-outline', needsAttention: false };
 }
@@ -49,21 +54,26 @@ function describeRootPrecision(reading: ClockReading): string {
 export function ModeSummary(): ReactElement {
   const { colors } = useAppTheme();
   const mode = useSetting('mode');
+  const hasRoot = useHasRoot();
   const resetsSeconds = useSetting('resetsSeconds');
   const reading = useClockReading(MINUTE_MS);
-  const { headline, icon, needsAttention } = summarizeClock(reading, mode);
+  const { headline, icon, needsAttention } = summarizeClock(reading, hasRoot);
 
   return (
     <SummaryCard accessible style={styles.card}>
       <View style={styles.text}>
         <SectionLabel isOnBrand>{mode === 'root' ? 'Root mode' : 'Rootless mode'}</SectionLabel>
-        <Text variant="headlineMedium" style={{ color: colors.onBrand }}>
+        <Text
+          variant="headlineMedium"
+          maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+          style={{ color: colors.onBrand }}
+        >
           {headline}
         </Text>
         <Text variant="bodyMedium" style={{ color: colors.onBrandVariant }}>
-          {mode === 'root'
+          {hasRoot
             ? describeRootPrecision(reading)
-            : `Precision when set by hand: ${resetsSeconds ? '±1 s' : 'up to 30 s'}`}
+            : `Precision when set by hand: ${describeManualPrecision(resetsSeconds)}`}
         </Text>
       </View>
       <Icon source={icon} size={48} color={needsAttention ? colors.pipAccent : colors.onBrand} />

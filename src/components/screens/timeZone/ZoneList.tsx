@@ -1,11 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/layouts/EmptyState';
-import { GUTTER } from '@/constants/theme';
+import { RowDivider } from '@/components/lists/RowGroup';
 import { MINUTE_MS } from '@/constants/time';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useClockReading } from '@/hooks/useClockReading';
@@ -18,10 +16,6 @@ import { ZoneRow } from './ZoneRow';
 interface ZoneListProps {
   catalog: ZoneCatalog;
   query: string;
-}
-
-function RowDivider(): ReactElement {
-  return <Divider bold style={styles.divider} />;
 }
 
 function moveToFront(entries: ZoneEntry[], zoneId: string): ZoneEntry[] {
@@ -83,7 +77,3 @@ export function ZoneList({ catalog, query }: ZoneListProps): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  divider: { marginHorizontal: GUTTER },
-});

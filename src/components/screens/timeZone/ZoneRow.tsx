@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 
+import { TouchTarget } from '@/components/forms/TouchTarget';
 import { SecondaryText } from '@/components/layouts/SecondaryText';
 import { GAP, GUTTER } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useSetting } from '@/hooks/useSetting';
-import { useTapFeedback } from '@/hooks/useTapFeedback';
 import type { ZoneEntry } from '@/services/timeZone/TimeZoneService';
 import { formatAtOffset, getTimePattern } from '@/utils/formatTime';
 import { formatZoneOffset } from '@/utils/formatZone';
@@ -25,7 +25,6 @@ export function ZoneRow({ entry, epochMs, isSelected, onSelect }: ZoneRowProps):
   const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const clock24 = useSetting('clock24');
-  const handlePress = useTapFeedback(() => onSelect(entry.zoneId));
   const { city, country, matchedCity } = entry;
   const placeText = matchedCity === undefined ? country : `${country} · ${matchedCity}`;
   const zone = entry.getZone();
@@ -33,11 +32,10 @@ export function ZoneRow({ entry, epochMs, isSelected, onSelect }: ZoneRowProps):
   const offsetText = formatZoneOffset(zone, epochMs);
 
   return (
-    <TouchableRipple
-      role="button"
+    <TouchTarget
       aria-label={`${city}, ${placeText}, ${timeText}, ${offsetText}`}
       aria-selected={isSelected}
-      onPress={handlePress}
+      onPress={() => onSelect(entry.zoneId)}
       style={isSelected && { backgroundColor: colors.surfaceVariant }}
     >
       <View style={styles.row}>
@@ -55,7 +53,7 @@ export function ZoneRow({ entry, epochMs, isSelected, onSelect }: ZoneRowProps):
           <SecondaryText variant="bodySmall">{offsetText}</SecondaryText>
         </View>
       </View>
-    </TouchableRipple>
+    </TouchTarget>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator, Text } from 'react-native-paper';
 
+import { LiveRegion } from '@/components/layouts/LiveRegion';
 import { SurfaceCard } from '@/components/layouts/SurfaceCard';
 import { LOCATION_NOTICES } from '@/components/timeZone/locationNotices';
 import { usePhoneZoneNotice } from '@/components/timeZone/usePhoneZoneNotice';
@@ -19,11 +20,11 @@ export function ZoneStatus(): ReactElement | null {
 
   if (isLocating) {
     return (
-      <SurfaceCard aria-live="polite" style={styles.progress}>
+      <SurfaceCard style={styles.progress}>
         <ActivityIndicator size={22} />
-        <Text variant="titleMedium" style={styles.progressText}>
-          Finding your location…
-        </Text>
+        <LiveRegion style={styles.progressText}>
+          <Text variant="titleMedium">Finding your location…</Text>
+        </LiveRegion>
       </SurfaceCard>
     );
   }

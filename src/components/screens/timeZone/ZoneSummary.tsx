@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 
 import { SectionLabel } from '@/components/layouts/SectionLabel';
 import { SummaryCard } from '@/components/layouts/SummaryCard';
-import { GAP } from '@/constants/theme';
+import { GAP, MAX_HEADLINE_FONT_SCALE } from '@/constants/theme';
 import { MINUTE_MS } from '@/constants/time';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useClockReading } from '@/hooks/useClockReading';
@@ -24,10 +24,18 @@ export function ZoneSummary(): ReactElement {
     <SummaryCard accessible>
       <SectionLabel isOnBrand>Time in Sixpip</SectionLabel>
       <View style={styles.row}>
-        <Text variant="headlineMedium" style={headlineStyle}>
+        <Text
+          variant="headlineMedium"
+          maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+          style={headlineStyle}
+        >
           {name}
         </Text>
-        <Text variant="headlineMedium" style={headlineStyle}>
+        <Text
+          variant="headlineMedium"
+          maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+          style={headlineStyle}
+        >
           {formatTime(referenceEpochMs)}
         </Text>
       </View>
