@@ -1,6 +1,7 @@
 import { YEAR_MS } from '@/constants/time';
 
-import { createSyncedScenario, LONG_HOST } from './createSyncedScenario';
+import { createSyncedScenario } from './createSyncedScenario';
+import { LONG_HOST } from './longHost';
 import type { ScenarioGroup } from './Scenario';
 
 export const CLOCK_SCENARIOS: ScenarioGroup = {

@@ -2,8 +2,6 @@ import { MINUTE_MS } from '@/constants/time';
 
 import type { Scenario } from './Scenario';
 
-export const LONG_HOST = 'time-server-1.building-seven.north-campus.university.example';
-
 interface SyncedScenarioOptions extends Scenario {
   /** Reference time minus device time, before the sync. */
   offsetMs: number;
@@ -12,8 +10,8 @@ interface SyncedScenarioOptions extends Scenario {
 /** A phone whose last sync was 12 minutes ago. In root mode, that sync set its clock. */
 export function createSyncedScenario({ offsetMs, ...scenario }: SyncedScenarioOptions): Scenario {
   return {
-    ...scenario,
     startTime: '2027-01-09T13:20:35Z',
+    ...scenario,
     async arrangePhone(phone) {
       phone.clock.stepWallClock(-offsetMs);
       phone.notifier.permission = 'granted';

@@ -1,16 +1,11 @@
-import { MINUTE_MS } from '@/constants/time';
 import type { FakePlatform } from '@dev/fakes/createFakePlatform';
-import type { PreviewSession } from '@dev/preview/PreviewSession';
 
+import { createSyncedScenario } from './createSyncedScenario';
+import { LONG_HOST } from './longHost';
 import type { ScenarioGroup } from './Scenario';
 
 function moveClockAhead(phone: FakePlatform): void {
   phone.clock.stepWallClock(42_000);
-}
-
-async function syncTwelveMinutesAgo({ services, trueTime }: PreviewSession): Promise<void> {
-  await services.sync.runSync({ type: 'syncNow' });
-  trueTime.skipForward(12 * MINUTE_MS);
 }
 
 export const MANUAL_ASSIST_SCENARIOS: ScenarioGroup = {
@@ -42,15 +37,11 @@ export const MANUAL_ASSIST_SCENARIOS: ScenarioGroup = {
     startTime: '2027-10-31T00:30:10Z',
     arrangePhone: moveClockAhead,
   },
-  'manual-assist-offline': {
+  'manual-assist-offline': createSyncedScenario({
     description: 'Offline, twelve minutes after a sync.',
-    startTime: '2027-01-09T13:20:10Z',
-    arrangePhone: moveClockAhead,
-    async arrangeApp(session) {
-      await syncTwelveMinutesAgo(session);
-      session.phone.networkMonitor.setConnected(false);
-    },
-  },
+    offsetMs: -42_000,
+    arrangeApp: ({ phone }) => phone.networkMonitor.setConnected(false),
+  }),
   'manual-assist-never-synced': {
     description: 'Offline, with no reference time.',
     arrangePhone: (phone) => phone.networkMonitor.setConnected(false),
@@ -59,13 +50,13 @@ export const MANUAL_ASSIST_SCENARIOS: ScenarioGroup = {
     description: 'A server with a long name that does not answer.',
     arrangePhone: (phone) => phone.udpTransport.configureAllServers({ response: 'silent' }),
     settings: {
-      server: 'primary-time-server.physics-laboratory.campus-04.example.org',
+      server: LONG_HOST,
       timeoutMs: 30_000,
     },
   },
-  'full-screen-clock': {
+  'full-screen-clock': createSyncedScenario({
     description: 'Synced twelve minutes ago, for setting a watch.',
     startTime: '2027-01-09T08:56:30Z',
-    arrangeApp: syncTwelveMinutesAgo,
-  },
+    offsetMs: 0,
+  }),
 };

@@ -8,9 +8,8 @@ import {
   toTimeoutEvent,
 } from '@dev/sampleHistory';
 
+import { LONG_HOST } from './longHost';
 import type { ScenarioGroup } from './Scenario';
-
-const LONG_SERVER = 'ntp-primary.timekeeping.physics-department.university.example';
 
 interface HistoryOptions extends Omit<SampleHistoryOptions, 'endEpochMs'> {
   /** The age of the newest event. */
@@ -79,7 +78,7 @@ export const STATS_SCENARIOS: ScenarioGroup = {
     settings: { clock24: false },
     arrangePhone: arrangeHistory({
       eventCount: 24,
-      server: LONG_SERVER,
+      server: LONG_HOST,
       changeEvent: (event, index) =>
         index === 21 ? toCorrection({ ...event, kind: 'boot' }, 57 * YEAR_MS) : event,
     }),

@@ -63,6 +63,9 @@ export const TIME_ZONE_SCENARIOS: ScenarioGroup = {
   'time-zone-denied': createTravelScenario('The location permission was revoked.', {
     permission: 'denied',
   }),
+  'time-zone-blocked': createTravelScenario('Android no longer asks for the location permission.', {
+    permission: 'blocked',
+  }),
   'time-zone-locating': createTravelScenario('No location source answers.', {
     unresponsiveSources: ['gps', 'network'],
   }),

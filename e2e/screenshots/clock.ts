@@ -1,5 +1,5 @@
 import { defineScreenshots } from '../support/defineScreenshots';
-import { pressButton } from '../support/previewPage';
+import { openTab, pressButton } from '../support/previewPage';
 
 defineScreenshots([
   { name: 'clock-never-synced', scenario: 'clock-never-synced' },
@@ -11,6 +11,7 @@ defineScreenshots([
   {
     name: 'clock-menu',
     scenario: 'clock-synced',
+    extraViewports: ['small', 'landscape'],
     runSteps: (page) => pressButton(page, 'More options'),
   },
   {
@@ -74,6 +75,26 @@ defineScreenshots([
       );
       await pressButton(page, 'Sync now');
       await page.getByText('Try again', { exact: true }).waitFor();
+    },
+  },
+  {
+    name: 'clock-pips-need-sync',
+    scenario: 'clock-never-synced',
+    runSteps: (page) => pressButton(page, 'Turn pips on'),
+  },
+  {
+    name: 'clock-render-error',
+    scenario: 'clock-synced',
+    async runSteps(page) {
+      await page.evaluate(() => {
+        // React logs the error that the boundary catches.
+        console.error = () => {};
+        window.preview.phone.systemSettings.isAutoTimeEnabled = () => {
+          throw new Error('Simulated render failure');
+        };
+      });
+      await openTab(page, 'Sync');
+      await page.getByText('Something went wrong').waitFor();
     },
   },
 ]);

@@ -62,4 +62,23 @@ defineScreenshots([
       await page.getByText('Open date settings').scrollIntoViewIfNeeded();
     },
   },
+  {
+    name: 'sync-rootless-no-network',
+    scenario: 'sync-rootless',
+    async runSteps(page) {
+      await page.evaluate(() => window.preview.phone.networkMonitor.setConnected(false));
+      await openSyncTab(page);
+      await pressButton(page, 'Sync now');
+    },
+  },
+  {
+    name: 'sync-root-probing',
+    scenario: 'sync-root-revoked',
+    async runSteps(page) {
+      await pressButton(page, 'Not now');
+      await page.evaluate(() => (window.preview.phone.suLauncher.access = 'unanswered'));
+      await openSyncTab(page);
+      await pressButton(page, 'Check root again');
+    },
+  },
 ]);

@@ -26,6 +26,7 @@ const SCREEN_STATES = [
   'outdated',
   'travel',
   'denied',
+  'blocked',
   'locating',
   'location-off',
   'no-fix',
