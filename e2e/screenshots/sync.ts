@@ -81,4 +81,13 @@ defineScreenshots([
       await pressButton(page, 'Check root again');
     },
   },
+  {
+    name: 'sync-root-hibernation',
+    scenario: 'sync-root',
+    async runSteps(page) {
+      await page.evaluate(() => (window.preview.phone.systemSettings.hibernation = true));
+      await openSyncTab(page);
+      await page.getByText('Open app settings').scrollIntoViewIfNeeded();
+    },
+  },
 ]);

@@ -85,3 +85,13 @@ test('the dark scheme has light navigation buttons on a phone in light mode', as
 
   expect(screen.UNSAFE_getByType(NavigationBar).props.style).toBe('light');
 });
+
+test('the hibernation banner opens the app settings', async () => {
+  phone.systemSettings.hibernation = true;
+  await renderApp(phone);
+  await openTab('Sync');
+
+  await pressButton('Open app settings');
+
+  expect(phone.systemSettings.visiblePage).toBe('appDetails');
+});

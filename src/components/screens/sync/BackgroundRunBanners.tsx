@@ -13,6 +13,7 @@ export function BackgroundRunBanners(): ReactElement | null {
   const syncOnBoot = useSetting('syncOnBoot');
   const hasRoot = useHasRoot();
   const isBatteryOptimizationEnabled = useSystemFlag('isBatteryOptimizationEnabled');
+  const isHibernationEnabled = useSystemFlag('isHibernationEnabled');
   const openSystemPage = useOpenSystemPage();
 
   if (!autoSync && !syncOnBoot) {
@@ -35,6 +36,16 @@ export function BackgroundRunBanners(): ReactElement | null {
               onPress: () => openSystemPage('batteryOptimization'),
             },
           ]}
+        />
+      )}
+      {/* Both settings are on by default, so the user meets them one at a time. */}
+      {isHibernationEnabled && !isBatteryOptimizationEnabled && (
+        <NoticeBanner
+          tone="primary"
+          icon="sleep"
+          title="Background runs may stop"
+          body="Android pauses apps that you have not opened for a few months. Turn off “Pause app activity if unused”."
+          actions={[{ label: 'Open app settings', onPress: () => openSystemPage('appDetails') }]}
         />
       )}
     </>
