@@ -3,12 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { GAP } from '@/constants/theme';
 
-const MIN_BUTTON_WIDTH = 112;
+interface ButtonRowProps extends PropsWithChildren {
+  /** At a font scale of 1. The default suits a label of two words. */
+  minButtonWidth?: number;
+}
 
 /** Gives its buttons equal widths, and stacks them when large text leaves no room for a row. */
-export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+export function ButtonRow({ minButtonWidth = 112, children }: ButtonRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const cellStyle = [styles.cell, { flexBasis: MIN_BUTTON_WIDTH * fontScale }];
+  const cellStyle = [styles.cell, { flexBasis: minButtonWidth * fontScale }];
 
   return (
     <View style={styles.row}>

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal, Text } from 'react-native-paper';
 
@@ -23,6 +23,8 @@ export interface AppDialogProps {
   /** Called for the Back button, and for a tap outside unless `hasUnsavedInput` is set. */
   onDismiss(): void;
   hasUnsavedInput?: boolean;
+  /** For scrolling to an error that a short window or large text puts out of view. */
+  scrollViewRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -35,6 +37,7 @@ export function AppDialog({
   actions,
   onDismiss,
   hasUnsavedInput = false,
+  scrollViewRef,
   children,
 }: AppDialogProps): ReactElement | null {
   const { colors } = useAppTheme();
@@ -67,6 +70,7 @@ export function AppDialog({
           >
             <FadeInView style={[styles.dialog, { backgroundColor: colors.surface }]}>
               <ScrollView
+                ref={scrollViewRef}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
               >

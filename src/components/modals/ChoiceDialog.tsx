@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { RadioCardGroup, type RadioOption } from '@/components/forms/RadioCardGroup';
+import { useScrollToEnd } from '@/hooks/useScrollToEnd';
 
 import { AppDialog } from './AppDialog';
 import { SaveActions } from './SaveActions';
@@ -23,6 +24,7 @@ export function ChoiceDialog<Value extends string>({
   children,
   ...dialogProps
 }: ChoiceDialogProps<Value>): ReactElement {
+  const { scrollViewRef, scrollToEnd } = useScrollToEnd();
   const [selectedValue, setSelectedValue] = useState(savedValue);
   const [isSaving, setIsSaving] = useState(false);
 
@@ -32,12 +34,15 @@ export function ChoiceDialog<Value extends string>({
     setIsSaving(false);
     if (isSaved) {
       dialogProps.onDismiss();
+    } else {
+      scrollToEnd();
     }
   }
 
   return (
     <AppDialog
       {...dialogProps}
+      scrollViewRef={scrollViewRef}
       actions={
         <SaveActions isSaving={isSaving} onCancel={dialogProps.onDismiss} onSave={saveSelection} />
       }

@@ -5,6 +5,7 @@ import type { z } from 'zod';
 
 import { type Preset, PresetChips } from '@/components/forms/PresetChips';
 import { TextField, type TextFieldProps } from '@/components/forms/TextField';
+import { useScrollToEnd } from '@/hooks/useScrollToEnd';
 import { useTextForm } from '@/hooks/useTextForm';
 
 import { AppDialog } from './AppDialog';
@@ -39,6 +40,7 @@ export function InputDialog<Value>({
   ...fieldProps
 }: InputDialogProps<Value>): ReactElement {
   const { control, formState, handleSubmit, setValue, trigger } = useTextForm(schema, initialText);
+  const { scrollViewRef, scrollToEnd } = useScrollToEnd();
   const typedText = useWatch({ control, name: 'text' });
 
   async function saveValue({ text: value }: { text: Value }): Promise<void> {
@@ -50,13 +52,14 @@ export function InputDialog<Value>({
   function submitForm(): void {
     // On a small phone, the keyboard leaves no room for a message about the input or the write.
     Keyboard.dismiss();
-    void handleSubmit(saveValue)();
+    void handleSubmit(saveValue, scrollToEnd)();
   }
 
   return (
     <AppDialog
       title={title}
       subtitle={subtitle}
+      scrollViewRef={scrollViewRef}
       hasUnsavedInput={typedText !== initialText}
       onDismiss={onDismiss}
       actions={
