@@ -88,6 +88,16 @@ describe('the steps', () => {
     expect(screen.getByText('Set the date to Saturday, 9 January 2027')).toBeOnTheScreen();
   });
 
+  test('put the date before the time when the phone is in 1970', async () => {
+    const phone = createPhoneAhead();
+    phone.clock.setWallClock(0);
+
+    await openAssistScreen(phone);
+
+    const [firstStep] = screen.getAllByText(/^Set the date|and wait$/);
+    expect(firstStep).toHaveTextContent(/^Set the date/);
+  });
+
   test('say that automatic time is on', async () => {
     const phone = createPhoneAhead();
     phone.systemSettings.autoTime = true;
