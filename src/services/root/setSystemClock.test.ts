@@ -76,6 +76,17 @@ test.each(['failing', 'ignored'] as const)(
   },
 );
 
+test('does not mistake a sub-second step by another process for the latency of date', async () => {
+  const { phone, rootShell } = await startRootedPhone();
+  phone.suLauncher.programs.alarmBehaviour = 'failing';
+  // The first `date` takes effect at 1020 ms, and is read back at 1022 ms.
+  setTimeout(() => phone.clock.stepWallClock(600), 1021);
+
+  await setTrueTime(rootShell);
+
+  expect(phone.clock.getTrueOffsetMs()).toBe(0);
+});
+
 test('computes the date argument after a timer that fired seconds late', async () => {
   const { phone, rootShell } = await startRootedPhone();
   phone.suLauncher.programs.alarmBehaviour = 'failing';

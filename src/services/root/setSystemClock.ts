@@ -43,6 +43,10 @@ interface Attempt {
   latencyMs: number | null;
 }
 
+function roundToMultiple(valueMs: number, resolutionMs: number): number {
+  return Math.round(valueMs / resolutionMs) * resolutionMs;
+}
+
 function estimateLatencyMs(latenciesMs: number[], { resolutionMs }: ClockCommand): number {
   if (latenciesMs.length === 0) {
     return 0;
@@ -69,17 +73,21 @@ async function runAttempt(
 
   const initialErrorMs = getErrorMs();
   const sentAtEpochMs = getTargetEpochMs();
-  const valueMs = Math.round((sentAtEpochMs + expectedLatencyMs) / resolutionMs) * resolutionMs;
+  const valueMs = roundToMultiple(sentAtEpochMs + expectedLatencyMs, resolutionMs);
   const isSessionUsable = await runShellCommand(session, formatCommand(valueMs));
 
   const errorMs = getErrorMs();
   const durationMs = getTargetEpochMs() - sentAtEpochMs;
   const latencyMs = valueMs + errorMs - sentAtEpochMs;
-  const isLatencyPossible = latencyMs >= -resolutionMs && latencyMs <= durationMs + TOLERANCE_MS;
+  const stepMs = initialErrorMs - errorMs;
+  // Only a `date` that keeps the old fraction of a second can produce a negative latency.
+  const isFractionKept = Math.abs(stepMs - roundToMultiple(stepMs, resolutionMs)) <= TOLERANCE_MS;
+  const minLatencyMs = isFractionKept ? -resolutionMs : -TOLERANCE_MS;
+  const isLatencyPossible = latencyMs >= minLatencyMs && latencyMs <= durationMs + TOLERANCE_MS;
   return {
     isSessionUsable,
     isOnTarget: Math.abs(errorMs) <= TOLERANCE_MS,
-    hasClockStepped: Math.abs(errorMs - initialErrorMs) > TOLERANCE_MS,
+    hasClockStepped: Math.abs(stepMs) > TOLERANCE_MS,
     latencyMs: isLatencyPossible ? latencyMs : null,
   };
 }
