@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@/constants/time';
 import type { NewSyncEvent, SyncEvent } from '@/models/SyncEvent';
 import type { Services } from '@/services/createServices';
 import { isRootRefused } from '@/services/root/isRootRefused';
@@ -96,13 +97,18 @@ export class InvariantMonitor {
     this.violations.push(`${new Date().toISOString()} ${message}`);
   }
 
-  /** No client can outvote a falseticker if it could ask fewer than three addresses. */
+  /**
+   * The client accepts a falseticker's valid reply without confirmation in two cases: it could ask
+   * fewer than three addresses, or the phone's clock already agreed with it within 1 s.
+   */
   private isExplainedByServer(serverOffsetMs: number) {
     const requests = this.phone.udpTransport.sentDatagrams.slice(this.runStartDatagramIndex);
     const addressCount = new Set(requests.map(({ address }) => address)).size;
-    const canOutvote = addressCount >= MIN_ADDRESS_COUNT_FOR_MAJORITY;
+    const measuredOffsetMs = (this.trueOffsetAtMeasurementMs ?? NaN) + FALSETICKER_OFFSET_MS;
+    const isUndetectable =
+      addressCount < MIN_ADDRESS_COUNT_FOR_MAJORITY || Math.abs(measuredOffsetMs) <= SECOND_MS;
     return (
-      isNear(serverOffsetMs, 0) || (!canOutvote && isNear(serverOffsetMs, FALSETICKER_OFFSET_MS))
+      isNear(serverOffsetMs, 0) || (isUndetectable && isNear(serverOffsetMs, FALSETICKER_OFFSET_MS))
     );
   }
 
