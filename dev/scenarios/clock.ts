@@ -27,6 +27,14 @@ export const CLOCK_SCENARIOS: ScenarioGroup = {
     offsetMs: 340,
     arrangeApp: ({ phone }) => phone.clock.simulateReboot(),
   }),
+  'clock-reset-to-1970': createSyncedScenario({
+    description: 'A restart has reset the clock to 1970, and the phone is offline.',
+    offsetMs: 340,
+    arrangeApp(session) {
+      session.phone.networkMonitor.setConnected(false);
+      return session.rebootPhone(0);
+    },
+  }),
   'clock-server-silent': {
     description: 'The server never answers.',
     settings: { timeoutMs: 2000 },

@@ -7,6 +7,7 @@ defineScreenshots([
   { name: 'clock-12-hour', scenario: 'clock-12-hour', extraViewports: ['small', 'landscape'] },
   { name: 'clock-extreme-values', scenario: 'clock-extreme-values' },
   { name: 'clock-after-restart', scenario: 'clock-after-restart', extraViewports: ['small'] },
+  { name: 'clock-reset-to-1970', scenario: 'clock-reset-to-1970' },
   { name: 'clock-storage-unreadable', scenario: 'clock-storage-unreadable' },
   {
     name: 'clock-menu',

@@ -77,6 +77,16 @@ describe('after an offline reboot to 1970', () => {
     expect(screen.getByText(/The clock may have changed at the restart/)).toBeOnTheScreen();
   });
 
+  test('the offset is marked as unknown', () => {
+    expect(screen.getByText('Unknown')).toBeOnTheScreen();
+  });
+
+  test('the Sync tab asks for a sync in place of a precision', async () => {
+    await openTab('Sync');
+
+    expect(screen.getByText('Sync to set your clock')).toBeOnTheScreen();
+  });
+
   test('the last result has no exact age', async () => {
     await openTab('Sync');
 

@@ -15,7 +15,13 @@ export function OffsetStatusChip({ reading }: { reading: ClockReading }): ReactE
     return null;
   }
   if (reading.status === 'notCheckedSinceRestart') {
-    return <StatusChip tone="warning" icon="restart" label="Estimate" />;
+    return (
+      <StatusChip
+        tone="warning"
+        icon="restart"
+        label={reading.offsetMs === null ? 'Unknown' : 'Estimate'}
+      />
+    );
   }
   if (Math.abs(reading.offsetMs) < ON_TIME_LIMIT_MS) {
     return <StatusChip tone="success" icon="check-circle" label="On time" />;

@@ -46,9 +46,9 @@ function summarizeClock(reading: ClockReading, hasRoot: boolean): ClockSummary {
 }
 
 function describeRootPrecision(reading: ClockReading): string {
-  return reading.status === 'neverSynced'
-    ? 'Sync to set your clock'
-    : `Precision ±${formatDuration(Math.max(1, reading.rttMs / 2))}`;
+  return reading.status === 'synced'
+    ? `Precision ±${formatDuration(Math.max(1, reading.rttMs / 2))}`
+    : 'Sync to set your clock';
 }
 
 export function ModeSummary(): ReactElement {
