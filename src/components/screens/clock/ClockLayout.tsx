@@ -11,10 +11,11 @@ import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 import { ClockFace } from './ClockFace';
 
-const MIN_PORTRAIT_DIAL_SIZE = 240;
+const MIN_DIAL_SIZE = 240;
 
 /** The app bar, the tab bar and a margin around the dial. */
 const LANDSCAPE_RESERVED_HEIGHT = 160;
+const LINEAR_FACE_ASPECT_RATIO = 1.8;
 
 /** Puts the dial above `children` in portrait, and beside them in landscape. */
 export function ClockLayout({ children }: PropsWithChildren): ReactElement {
@@ -25,12 +26,24 @@ export function ClockLayout({ children }: PropsWithChildren): ReactElement {
 
   if (isLandscape) {
     const availableHeight = height - insets.top - insets.bottom - LANDSCAPE_RESERVED_HEIGHT;
+    const paneWidth = width * 0.42;
+    const availableWidth = paneWidth - insets.left - 3 * GUTTER;
     return (
       <View style={styles.landscape}>
         <View
-          style={[styles.dialPane, { backgroundColor: colors.brand, paddingLeft: insets.left }]}
+          style={[
+            styles.dialPane,
+            { width: paneWidth, backgroundColor: colors.brand, paddingLeft: insets.left },
+          ]}
         >
-          <ClockFace size={Math.min(availableHeight, width * 0.36)} />
+          {availableHeight >= MIN_DIAL_SIZE ? (
+            <ClockFace shape="round" width={Math.min(availableWidth, availableHeight)} />
+          ) : (
+            <ClockFace
+              shape="linear"
+              width={Math.min(availableWidth, availableHeight * LINEAR_FACE_ASPECT_RATIO)}
+            />
+          )}
         </View>
         <ScrollView style={styles.cardPane}>
           <ContentColumn innerSide="left" style={styles.landscapeCards}>
@@ -41,11 +54,11 @@ export function ClockLayout({ children }: PropsWithChildren): ReactElement {
     );
   }
 
-  const dialSize = Math.min(width - 2 * GUTTER, Math.max(MIN_PORTRAIT_DIAL_SIZE, height * 0.36));
+  const dialSize = Math.min(width - 2 * GUTTER, Math.max(MIN_DIAL_SIZE, height * 0.36));
   return (
     <ScrollView>
       <Hero>
-        <ClockFace size={Math.round(dialSize)} />
+        <ClockFace shape="round" width={Math.round(dialSize)} />
       </Hero>
       <FadeInView>
         <ContentColumn style={styles.portraitCards}>{children}</ContentColumn>
@@ -58,7 +71,6 @@ const styles = StyleSheet.create({
   portraitCards: { paddingBottom: GUTTER },
   landscape: { flex: 1, flexDirection: 'row' },
   dialPane: {
-    width: '42%',
     alignItems: 'center',
     justifyContent: 'center',
     borderBottomRightRadius: 40,

@@ -53,7 +53,11 @@ export function AccuracyBar(): ReactElement {
         ) : (
           <Icon source="alert" size={20} color={colors.pipAccent} />
         )}
-        <TickingText variant="titleSmall" style={[styles.text, { color: colors.onBrand }]}>
+        <TickingText
+          variant="titleSmall"
+          maxFontSizeMultiplier={1.4}
+          style={[styles.text, { color: colors.onBrand }]}
+        >
           {describeAccuracy(reading, formatAge)}
         </TickingText>
         {isSyncing ? (

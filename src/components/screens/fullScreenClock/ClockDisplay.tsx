@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { getTimeSourceLabel } from '@/components/clock/readingLabels';
+import { SecondsScale } from '@/components/clock/SecondsScale';
 import { SectionLabel } from '@/components/layouts/SectionLabel';
 import { SECOND_MS } from '@/constants/time';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -11,7 +12,6 @@ import type { DisplayZone } from '@/models/DisplayZone';
 import { formatAtOffset, FULL_DATE_PATTERN } from '@/utils/formatTime';
 
 import { DIGITS_WIDTH_EM, LargeDigits } from './LargeDigits';
-import { SecondsScale } from './SecondsScale';
 import { WatchFace } from './WatchFace';
 
 interface ClockDisplayProps {

@@ -20,10 +20,11 @@ import { TargetTime } from './TargetTime';
 const DIAL_SIZE = 236;
 const COMPACT_DIAL_SIZE = 196;
 const MAX_COMPACT_WINDOW_HEIGHT = 720;
+const MIN_WIDE_WINDOW_WIDTH = 780;
 
 export function CountdownView({ state }: { state: CountingState }): ReactElement {
   const { manualAssist } = useServices();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isLandscape = useIsLandscape();
 
   useScreenLock();
@@ -47,7 +48,7 @@ export function CountdownView({ state }: { state: CountingState }): ReactElement
         />
       )}
       <View style={[styles.countdown, isLandscape && styles.landscapeCountdown]}>
-        <TargetTime />
+        <TargetTime isCompact={isLandscape && width < MIN_WIDE_WINDOW_WIDTH} />
         <CountdownDial size={height > MAX_COMPACT_WINDOW_HEIGHT ? DIAL_SIZE : COMPACT_DIAL_SIZE} />
       </View>
       <CountdownBanners state={state} />

@@ -9,7 +9,8 @@ import { MINUTE_MS } from '@/constants/time';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useAssistTarget } from '@/hooks/useAssistTarget';
 
-export function TargetTime(): ReactElement {
+/** With `isCompact`, it fits beside the dial in a narrow landscape window. */
+export function TargetTime({ isCompact }: { isCompact: boolean }): ReactElement {
   const { colors } = useAppTheme();
   const { target, formatInSystemZone } = useAssistTarget(MINUTE_MS);
   const { timeText, dateText } = formatInSystemZone(target.epochMs);
@@ -22,11 +23,17 @@ export function TargetTime(): ReactElement {
       style={styles.target}
     >
       <SectionLabel>Enter this time</SectionLabel>
-      <View style={[styles.outline, { borderColor: colors.primary }]}>
+      <View
+        style={[
+          styles.outline,
+          isCompact && styles.compactOutline,
+          { borderColor: colors.primary },
+        ]}
+      >
         <Text
           variant="displayMedium"
           allowFontScaling={false}
-          style={[styles.time, { color: colors.primary }]}
+          style={[styles.time, isCompact && styles.compactTime, { color: colors.primary }]}
         >
           {timeText}
         </Text>
@@ -46,5 +53,7 @@ const styles = StyleSheet.create({
   target: { flexShrink: 1, alignItems: 'center', gap: 8 },
   outline: { minWidth: 218, borderWidth: 3, borderRadius: RADIUS, paddingHorizontal: 18 },
   time: { fontSize: 52, lineHeight: 70, letterSpacing: 1, textAlign: 'center' },
+  compactOutline: { minWidth: 0, paddingHorizontal: 10 },
+  compactTime: { fontSize: 32, lineHeight: 46 },
   date: { fontSize: 18, lineHeight: 24, textAlign: 'center' },
 });

@@ -27,6 +27,7 @@ export function ZonePickerScreen(): ReactElement {
             placeholder="City, country, CET or +5"
             placeholderTextColor={colors.onSurfaceVariant}
             clearAccessibilityLabel="Clear search"
+            maxFontSizeMultiplier={1.3}
             value={query}
             onChangeText={setQuery}
             autoCapitalize="none"

@@ -67,7 +67,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: 11,
   },
-  names: { flexGrow: 1, flexShrink: 1 },
+  // No `flexShrink`: Yoga ignores the `flexBasis` of the only child that can grow and shrink.
+  names: { flexGrow: 1 },
   title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   city: { flexShrink: 1 },
   time: { alignItems: 'flex-end' },

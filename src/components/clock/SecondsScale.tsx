@@ -45,7 +45,10 @@ export function SecondsScale({ width, second }: SecondsScaleProps): ReactElement
   return (
     <View style={[styles.scale, { width }]}>
       {TICK_SECONDS.map((tickSecond) => (
-        <View key={tickSecond} style={styles.cell}>
+        <View
+          key={tickSecond}
+          style={[styles.cell, tickSecond >= FIRST_SHORT_PIP_SECOND && styles.pipCell]}
+        >
           <View style={[styles.tick, getTickStyle(tickSecond)]} />
         </View>
       ))}
@@ -55,6 +58,8 @@ export function SecondsScale({ width, second }: SecondsScaleProps): ReactElement
 
 const styles = StyleSheet.create({
   scale: { flexDirection: 'row', alignItems: 'center', height: 32, marginBottom: 6 },
-  cell: { flex: 1, alignItems: 'center' },
+  cell: { flexGrow: 1, flexBasis: 0, alignItems: 'center' },
+  // Keeps the dots apart on a narrow scale.
+  pipCell: { flexBasis: 6 },
   tick: { borderRadius: 6 },
 });
