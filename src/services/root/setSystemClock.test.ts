@@ -87,6 +87,16 @@ test('does not mistake a sub-second step by another process for the latency of d
   expect(phone.clock.getTrueOffsetMs()).toBe(0);
 });
 
+test('measures no latency from a date that left the clock ahead', async () => {
+  const { phone, rootShell } = await startRootedPhone(-600);
+  phone.suLauncher.programs.alarmBehaviour = 'failing';
+  phone.suLauncher.programs.dateBehaviour = 'failing';
+
+  await setTrueTime(rootShell);
+
+  expect(phone.suLauncher.executedCommands.slice(2)).toEqual(['date -u 010100002027.01']);
+});
+
 test('computes the date argument after a timer that fired seconds late', async () => {
   const { phone, rootShell } = await startRootedPhone();
   phone.suLauncher.programs.alarmBehaviour = 'failing';

@@ -80,14 +80,15 @@ async function runAttempt(
   const durationMs = getTargetEpochMs() - sentAtEpochMs;
   const latencyMs = valueMs + errorMs - sentAtEpochMs;
   const stepMs = initialErrorMs - errorMs;
-  // Only a `date` that keeps the old fraction of a second can produce a negative latency.
+  const hasClockStepped = Math.abs(stepMs) > TOLERANCE_MS;
+  // Only a `date` that steps the clock by whole seconds can produce a negative latency.
   const isFractionKept = Math.abs(stepMs - roundToMultiple(stepMs, resolutionMs)) <= TOLERANCE_MS;
-  const minLatencyMs = isFractionKept ? -resolutionMs : -TOLERANCE_MS;
+  const minLatencyMs = hasClockStepped && isFractionKept ? -resolutionMs : -TOLERANCE_MS;
   const isLatencyPossible = latencyMs >= minLatencyMs && latencyMs <= durationMs + TOLERANCE_MS;
   return {
     isSessionUsable,
     isOnTarget: Math.abs(errorMs) <= TOLERANCE_MS,
-    hasClockStepped: Math.abs(stepMs) > TOLERANCE_MS,
+    hasClockStepped,
     latencyMs: isLatencyPossible ? latencyMs : null,
   };
 }
