@@ -2,14 +2,14 @@ import { text } from 'node:stream/consumers';
 
 import { expect, type Page } from '@playwright/test';
 
-import { pressButton, test } from './support/previewPage';
+import { FIRST_RENDER_TIMEOUT_MS, pressButton, test } from './support/previewPage';
 
 test.use({ viewport: { width: 1280, height: 900 } });
 
 async function openWideLayout(page: Page, scenario: string) {
   await page.goto(`/?scenario=${scenario}`);
   const app = page.getByTitle('Simulated phone').contentFrame();
-  await app.getByRole('tab', { name: 'Clock' }).waitFor({ timeout: 90_000 });
+  await app.getByRole('tab', { name: 'Clock' }).waitFor({ timeout: FIRST_RENDER_TIMEOUT_MS });
   return app;
 }
 

@@ -1,12 +1,15 @@
 import { expect, type Page, test as baseTest } from '@playwright/test';
 
-/** react-native-web prints these for props that its libraries pass and that are valid on Android. */
 const BROWSER_ONLY_WARNINGS = [
-  'props.pointerEvents is deprecated',
-  '"shadow*" style props are deprecated',
-  'Animated: `useNativeDriver` is not supported',
-  '[.WebGL-',
+  // From react-native-web, for props that libraries pass and that are valid on Android.
+  /^props\.pointerEvents is deprecated/,
+  /^"shadow\*" style props are deprecated/,
+  /^Animated: `useNativeDriver` is not supported/,
+  // From Chromium's software renderer, on a page with a Skia canvas.
+  /^\[\.WebGL-\w+\]GL Driver Message .*: GPU stall due to ReadPixels/,
 ];
+
+export const FIRST_RENDER_TIMEOUT_MS = 90_000;
 
 /** A test fails if its page throws, or logs a warning or an error. */
 export const test = baseTest.extend({
@@ -15,7 +18,7 @@ export const test = baseTest.extend({
     page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
     page.on('console', (message) => {
       const isProblem = message.type() === 'warning' || message.type() === 'error';
-      if (isProblem && !BROWSER_ONLY_WARNINGS.some((text) => message.text().startsWith(text))) {
+      if (isProblem && !BROWSER_ONLY_WARNINGS.some((pattern) => pattern.test(message.text()))) {
         problems.push(message.text());
       }
     });
@@ -31,9 +34,10 @@ export const test = baseTest.extend({
 /** Resolves once the app has rendered. Without `scenario`, the page is the persistent install. */
 export async function openPreview(page: Page, scenario?: string) {
   const startupFailure = new Promise((_, reject) => page.once('pageerror', reject));
+  const appRoot = page.locator('#app > *').first();
   const firstRender = page
     .goto(scenario === undefined ? '/' : `/?scenario=${scenario}`)
-    .then(() => page.locator('#app > *').first().waitFor({ state: 'attached', timeout: 90_000 }));
+    .then(() => appRoot.waitFor({ state: 'attached', timeout: FIRST_RENDER_TIMEOUT_MS }));
   await Promise.race([firstRender, startupFailure]);
 }
 
