@@ -2,6 +2,7 @@ import { SECOND_MS } from '@/constants/time';
 import type { CountdownOverlay, CountdownTarget } from '@/platform/CountdownOverlay';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 
+import type { FakeAppLifecycle } from './FakeAppLifecycle';
 import type { FakeDeviceClock } from './FakeDeviceClock';
 import { ListenerSet } from './ListenerSet';
 
@@ -12,38 +13,37 @@ export interface CountdownFrame extends CountdownTarget {
 }
 
 export class FakeCountdownOverlay implements CountdownOverlay {
-  /** Reports each call that changes the frame, not the passage of time. */
-  readonly changeListeners = new ListenerSet();
   isOverlayPermitted = true;
 
   private readonly dismissalListeners = new ListenerSet();
   private readonly clock: FakeDeviceClock;
+  private readonly appLifecycle: FakeAppLifecycle;
   private targets: CountdownTarget[] = [];
   private isOverlayDismissed = false;
 
-  constructor(clock: FakeDeviceClock) {
+  constructor(clock: FakeDeviceClock, appLifecycle: FakeAppLifecycle) {
     this.clock = clock;
+    this.appLifecycle = appLifecycle;
   }
 
   hasOverlayPermission(): boolean {
     return this.isOverlayPermitted;
   }
 
-  /** The simulated user grants the permission at once. */
+  /** The simulated user leaves the app, grants the permission and returns at once. */
   async openOverlayPermissionPage(): Promise<void> {
+    this.appLifecycle.setForeground(false);
     this.isOverlayPermitted = true;
-    this.changeListeners.notifyListeners();
+    this.appLifecycle.setForeground(true);
   }
 
   async startCountdown(targets: CountdownTarget[]): Promise<void> {
     this.targets = targets;
-    this.changeListeners.notifyListeners();
   }
 
   stopCountdown(): void {
     this.targets = [];
     this.isOverlayDismissed = false;
-    this.changeListeners.notifyListeners();
   }
 
   subscribeToDismissals(listener: () => void): Unsubscribe {
@@ -66,7 +66,6 @@ export class FakeCountdownOverlay implements CountdownOverlay {
 
   tapOverlay(): void {
     this.isOverlayDismissed = true;
-    this.changeListeners.notifyListeners();
   }
 
   dismissNotification(): void {

@@ -54,7 +54,7 @@ export function createFakePlatform(getTrueTimeMs: () => number = () => Date.now(
     appLifecycle,
     backgroundScheduler: new FakeBackgroundScheduler(clock, networkMonitor),
     clock,
-    countdownOverlay: new FakeCountdownOverlay(clock),
+    countdownOverlay: new FakeCountdownOverlay(clock, appLifecycle),
     createDatabaseAdapter: (options) => database.createAdapter(options),
     database,
     dnsResolver: new FakeDnsResolver(),
