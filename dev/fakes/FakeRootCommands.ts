@@ -2,7 +2,7 @@ import type { FakeDeviceClock } from './FakeDeviceClock';
 import type { FakeSystemSettings } from './FakeSystemSettings';
 
 /** `ignored`: the command exits 0 and changes nothing. */
-type CommandBehaviour = 'working' | 'failing' | 'ignored';
+type CommandBehavior = 'working' | 'failing' | 'ignored';
 
 interface CommandExit {
   exitCode: number;
@@ -14,9 +14,9 @@ const DATE_ARGUMENT_PATTERN = /^(\d\d)(\d\d)(\d\d)(\d\d)(\d{4})\.(\d\d)$/;
 
 /** The programs of a root shell. They act on the simulated clock and system settings. */
 export class FakeRootCommands {
-  alarmBehaviour: CommandBehaviour = 'working';
+  alarmBehavior: CommandBehavior = 'working';
   /** `keepsFraction`: sets the seconds only, as toybox 0.7.4 to 0.8.0 does. */
-  dateBehaviour: CommandBehaviour | 'keepsFraction' = 'working';
+  dateBehavior: CommandBehavior | 'keepsFraction' = 'working';
 
   private readonly clock: FakeDeviceClock;
   private readonly systemSettings: FakeSystemSettings;
@@ -49,10 +49,10 @@ export class FakeRootCommands {
   }
 
   private callAlarmService(applyChange: () => void): CommandExit {
-    if (this.alarmBehaviour === 'failing') {
+    if (this.alarmBehavior === 'failing') {
       return { exitCode: 2, output: 'cmd: Failure calling service alarm: Failed transaction' };
     }
-    if (this.alarmBehaviour === 'working') {
+    if (this.alarmBehavior === 'working') {
       applyChange();
     }
     return SILENT_SUCCESS;
@@ -71,12 +71,12 @@ export class FakeRootCommands {
     const epochMs = Date.parse(argument.replace(DATE_ARGUMENT_PATTERN, '$5-$1-$2T$3:$4:$6Z'));
     // toybox prints the requested date even when it could not set it.
     const output = new Date(epochMs).toUTCString();
-    if (this.dateBehaviour === 'failing') {
+    if (this.dateBehavior === 'failing') {
       return { exitCode: 1, output: `date: cannot set date: Operation not permitted\n${output}` };
     }
-    if (this.dateBehaviour === 'working') {
+    if (this.dateBehavior === 'working') {
       this.clock.setWallClock(epochMs);
-    } else if (this.dateBehaviour === 'keepsFraction') {
+    } else if (this.dateBehavior === 'keepsFraction') {
       this.clock.setWallClock(epochMs + (this.clock.getWallClockMs() % 1000));
     }
     return { exitCode: 0, output };

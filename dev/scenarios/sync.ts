@@ -32,8 +32,8 @@ export const SYNC_SCENARIOS: ScenarioGroup = {
     offsetMs: 7000,
     settings: { mode: 'root' },
     arrangePhone({ suLauncher }) {
-      suLauncher.programs.alarmBehaviour = 'ignored';
-      suLauncher.programs.dateBehaviour = 'ignored';
+      suLauncher.programs.alarmBehavior = 'ignored';
+      suLauncher.programs.dateBehavior = 'ignored';
     },
   }),
   'sync-rootless': createSyncedScenario({

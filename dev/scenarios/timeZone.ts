@@ -84,7 +84,7 @@ export const TIME_ZONE_SCENARIOS: ScenarioGroup = {
   ),
   'time-zone-root-failed': createRootTravelScenario(
     'The root command does not change the zone.',
-    (phone) => (phone.suLauncher.programs.alarmBehaviour = 'failing'),
+    (phone) => (phone.suLauncher.programs.alarmBehavior = 'failing'),
   ),
   'time-zone-root-alias': createRootTravelScenario(
     'An old rooted phone in Kyiv knows the zone only as Europe/Kiev.',

@@ -48,8 +48,8 @@ describe('in root mode, 3 s behind', () => {
   });
 
   test('a shell that changes nothing shows an error', async () => {
-    phone.suLauncher.programs.alarmBehaviour = 'ignored';
-    phone.suLauncher.programs.dateBehaviour = 'ignored';
+    phone.suLauncher.programs.alarmBehavior = 'ignored';
+    phone.suLauncher.programs.dateBehavior = 'ignored';
     await openSyncTab({ mode: 'root' });
 
     await pressSyncNow();

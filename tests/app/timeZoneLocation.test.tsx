@@ -142,7 +142,7 @@ describe('a traveller with root', () => {
 
   it('is told when the zone was not set', async () => {
     const phone = createTravellingPhone();
-    phone.suLauncher.programs.alarmBehaviour = 'ignored';
+    phone.suLauncher.programs.alarmBehavior = 'ignored';
     await renderPastFirstFrame(phone, SETTINGS);
 
     await advanceTime(ZONE_CHANGE_DURATION_MS);

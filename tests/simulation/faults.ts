@@ -69,8 +69,8 @@ export const FAULTS: Record<string, (simulation: Simulation) => void> = {
   'hung shell': ({ phone }) => (phone.suLauncher.isShellHung = true),
   'broken clock commands': (simulation) => {
     const { programs } = simulation.phone.suLauncher;
-    programs.alarmBehaviour = simulation.getRandomItem(['failing', 'ignored']);
-    programs.dateBehaviour = simulation.getRandomItem(['working', 'failing', 'ignored']);
+    programs.alarmBehavior = simulation.getRandomItem(['failing', 'ignored']);
+    programs.dateBehavior = simulation.getRandomItem(['working', 'failing', 'ignored']);
   },
   'revoked permissions': ({ phone }) => {
     phone.notifier.permission = 'blocked';
@@ -93,8 +93,8 @@ export function clearFaults({ phone }: Simulation) {
   phone.udpTransport.resetServers();
   phone.suLauncher.access = 'granted';
   phone.suLauncher.isShellHung = false;
-  phone.suLauncher.programs.alarmBehaviour = 'working';
-  phone.suLauncher.programs.dateBehaviour = 'working';
+  phone.suLauncher.programs.alarmBehavior = 'working';
+  phone.suLauncher.programs.dateBehavior = 'working';
   phone.notifier.permission = 'granted';
   phone.locationProvider.permission = 'granted';
   for (const storage of [phone.keyValueStorage, phone.database]) {

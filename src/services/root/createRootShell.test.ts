@@ -92,7 +92,7 @@ describe('setTimeZone', () => {
 
   test('waits for the new zone to reach the process', async () => {
     const { phone, rootShell } = await startRootedPhone();
-    phone.suLauncher.programs.alarmBehaviour = 'ignored';
+    phone.suLauncher.programs.alarmBehavior = 'ignored';
     setTimeout(() => phone.systemSettings.setTimeZoneId('Asia/Tokyo'), 800);
 
     expect(await advanceUntilSettled(rootShell.setTimeZone('Asia/Tokyo'))).toBe('applied');

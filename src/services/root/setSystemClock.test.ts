@@ -65,9 +65,9 @@ test('sets the clock again when another process steps it before the read-back', 
 
 test.each(['failing', 'ignored'] as const)(
   'uses date on a second boundary when cmd alarm is %s',
-  async (alarmBehaviour) => {
+  async (alarmBehavior) => {
     const { phone, rootShell } = await startRootedPhone(3456);
-    phone.suLauncher.programs.alarmBehaviour = alarmBehaviour;
+    phone.suLauncher.programs.alarmBehavior = alarmBehavior;
 
     await setTrueTime(rootShell);
 
@@ -78,7 +78,7 @@ test.each(['failing', 'ignored'] as const)(
 
 test('does not mistake a sub-second step by another process for the latency of date', async () => {
   const { phone, rootShell } = await startRootedPhone();
-  phone.suLauncher.programs.alarmBehaviour = 'failing';
+  phone.suLauncher.programs.alarmBehavior = 'failing';
   // The first `date` takes effect at 1020 ms, and is read back at 1022 ms.
   setTimeout(() => phone.clock.stepWallClock(600), 1021);
 
@@ -89,8 +89,8 @@ test('does not mistake a sub-second step by another process for the latency of d
 
 test('measures no latency from a date that left the clock ahead', async () => {
   const { phone, rootShell } = await startRootedPhone(-600);
-  phone.suLauncher.programs.alarmBehaviour = 'failing';
-  phone.suLauncher.programs.dateBehaviour = 'failing';
+  phone.suLauncher.programs.alarmBehavior = 'failing';
+  phone.suLauncher.programs.dateBehavior = 'failing';
 
   await setTrueTime(rootShell);
 
@@ -99,7 +99,7 @@ test('measures no latency from a date that left the clock ahead', async () => {
 
 test('computes the date argument after a timer that fired seconds late', async () => {
   const { phone, rootShell } = await startRootedPhone();
-  phone.suLauncher.programs.alarmBehaviour = 'failing';
+  phone.suLauncher.programs.alarmBehavior = 'failing';
   const startTimeout = phone.timer.startTimeout.bind(phone.timer);
   phone.timer.startTimeout = (delayMs, callback) => startTimeout(delayMs + 10_000, callback);
 
@@ -117,8 +117,8 @@ test.each([
   'corrects $offsetMs ms to the nearest second when date keeps the old fraction',
   async ({ offsetMs, expectedOffsetMs }) => {
     const { phone, rootShell } = await startRootedPhone(offsetMs);
-    phone.suLauncher.programs.alarmBehaviour = 'failing';
-    phone.suLauncher.programs.dateBehaviour = 'keepsFraction';
+    phone.suLauncher.programs.alarmBehavior = 'failing';
+    phone.suLauncher.programs.dateBehavior = 'keepsFraction';
 
     await setTrueTime(rootShell);
 
@@ -130,8 +130,8 @@ test.each([7000, 10, -10, -500])(
   'fails when the commands exit 0 and leave an offset of %d ms unchanged',
   async (offsetMs) => {
     const { phone, rootShell } = await startRootedPhone(offsetMs);
-    phone.suLauncher.programs.alarmBehaviour = 'ignored';
-    phone.suLauncher.programs.dateBehaviour = 'ignored';
+    phone.suLauncher.programs.alarmBehavior = 'ignored';
+    phone.suLauncher.programs.dateBehavior = 'ignored';
 
     expect(await setTrueTime(rootShell)).toBe('failed');
   },
@@ -139,8 +139,8 @@ test.each([7000, 10, -10, -500])(
 
 test('fails when date prints the requested time without setting it', async () => {
   const { phone, rootShell } = await startRootedPhone();
-  phone.suLauncher.programs.alarmBehaviour = 'failing';
-  phone.suLauncher.programs.dateBehaviour = 'failing';
+  phone.suLauncher.programs.alarmBehavior = 'failing';
+  phone.suLauncher.programs.dateBehavior = 'failing';
 
   expect(await setTrueTime(rootShell)).toBe('failed');
 });
@@ -156,10 +156,10 @@ test('closes a hung shell after a timeout of 5 s', async () => {
 
 test.each(['working', 'failing'] as const)(
   'keeps the system zone out of the value when cmd alarm is %s',
-  async (alarmBehaviour) => {
+  async (alarmBehavior) => {
     const { phone, rootShell } = await startRootedPhone();
     const { clock, suLauncher, systemSettings } = phone;
-    suLauncher.programs.alarmBehaviour = alarmBehaviour;
+    suLauncher.programs.alarmBehavior = alarmBehavior;
     systemSettings.setTimeZoneId('Europe/Moscow');
     const startMonotonicMs = clock.getMonotonicMs();
 
@@ -176,18 +176,18 @@ test.each(['working', 'failing'] as const)(
 test('corrects any wall clock from 1970 to 2100 at any constant latency', async () => {
   const wallClocksMs = fc.integer({ min: 0, max: Date.parse('2100-01-01T00:00:00Z') });
   const latenciesMs = fc.integer({ min: 3, max: 1500 });
-  const alarmBehaviours = fc.constantFrom('working', 'failing', 'ignored');
+  const alarmBehaviors = fc.constantFrom('working', 'failing', 'ignored');
 
   await fc.assert(
     fc.asyncProperty(
       wallClocksMs,
       latenciesMs,
-      alarmBehaviours,
-      async (wallClockMs, latencyMs, behaviour) => {
+      alarmBehaviors,
+      async (wallClockMs, latencyMs, behavior) => {
         const { phone, rootShell } = await startRootedPhone();
         phone.clock.setWallClock(wallClockMs);
         phone.suLauncher.getCommandLatencyMs = () => latencyMs;
-        phone.suLauncher.programs.alarmBehaviour = behaviour;
+        phone.suLauncher.programs.alarmBehavior = behavior;
 
         await setTrueTime(rootShell);
 

@@ -95,8 +95,8 @@ test('stores the details of the server that answered', async () => {
 
 test('reports an error when the shell exits 0 and changes nothing', async () => {
   const { finishSync, phone } = await startRootedPhone(7000);
-  phone.suLauncher.programs.alarmBehaviour = 'ignored';
-  phone.suLauncher.programs.dateBehaviour = 'ignored';
+  phone.suLauncher.programs.alarmBehavior = 'ignored';
+  phone.suLauncher.programs.dateBehavior = 'ignored';
 
   expect(await finishSync()).toMatchObject({
     event: { result: 'setFailed', applied: false, correctedMs: 0, offsetMs: matchMeasuredMs(7000) },

@@ -26,7 +26,7 @@ describe('in root mode', () => {
 
   it('reports a command that changed nothing', async () => {
     const phone = createTravellingPhone();
-    phone.suLauncher.programs.alarmBehaviour = 'ignored';
+    phone.suLauncher.programs.alarmBehavior = 'ignored';
 
     const timeZone = await chooseZone(phone, 'Asia/Tokyo');
 
