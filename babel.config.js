@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Metro handles `import()` itself; Jest runs it only as `require`.
-  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+  env: {
+    // Bundles only the Paper components that the app imports.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Metro handles `import()` itself; Jest runs it only as `require`.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 export const GUTTER = 16;
 export const GAP = 12;
@@ -108,9 +108,11 @@ const fonts: MD3Theme['fonts'] = {
   bodySmall: createFont('regular', 13, 18),
 };
 
-function createTheme(base: MD3Theme, palette: Palette, inversePalette: Palette): AppTheme {
+function createTheme(palette: Palette, inversePalette: Palette): AppTheme {
   return {
-    ...base,
+    // `MD3LightTheme` and `MD3DarkTheme` would make Paper's Babel plugin bundle the whole library.
+    ...DefaultTheme,
+    dark: palette === DARK_PALETTE,
     fonts,
     colors: {
       ...palette,
@@ -145,8 +147,8 @@ function createTheme(base: MD3Theme, palette: Palette, inversePalette: Palette):
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_PALETTE, DARK_PALETTE);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_PALETTE, LIGHT_PALETTE);
+export const LIGHT_THEME = createTheme(LIGHT_PALETTE, DARK_PALETTE);
+export const DARK_THEME = createTheme(DARK_PALETTE, LIGHT_PALETTE);
 
 /** Each tone has a text colour of the same name, and a fill named `<tone>Container`. */
 export type Tone = 'primary' | 'success' | 'warning' | 'error';

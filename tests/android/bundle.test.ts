@@ -43,6 +43,10 @@ describe('the release bundle', () => {
     expect(findSources(/react-native-web|react-dom|lokijs|canvaskit|better-sqlite3/)).toEqual([]);
   });
 
+  it('holds single Paper components, not the index of the whole library', () => {
+    expect(findSources(/react-native-paper\/(src|lib\/\w+)\/index/)).toEqual([]);
+  });
+
   it('holds only the icon font and three Nunito weights', () => {
     const fontPaths = bundle.assetPaths.filter((assetPath) => /\.[ot]tf$/.test(assetPath));
 
