@@ -1,3 +1,5 @@
+import { SECOND_MS } from './time';
+
 export interface Pip {
   /** Time from the start of the minute, which is also the position in the audio loop. */
   onsetMs: number;
@@ -6,13 +8,11 @@ export interface Pip {
 
 export const LONG_PIP: Pip = { onsetMs: 0, durationMs: 500 };
 
-export const FIRST_SHORT_PIP_ONSET_MS = 55_000;
+export const SHORT_PIP_SECONDS = [55, 56, 57, 58, 59];
+export const FIRST_SHORT_PIP_ONSET_MS = Math.min(...SHORT_PIP_SECONDS) * SECOND_MS;
 
 /** The six pips, in the order of their positions in the loop. */
 export const PIPS: Pip[] = [
   LONG_PIP,
-  ...[0, 1000, 2000, 3000, 4000].map((delayMs) => ({
-    onsetMs: FIRST_SHORT_PIP_ONSET_MS + delayMs,
-    durationMs: 100,
-  })),
+  ...SHORT_PIP_SECONDS.map((second) => ({ onsetMs: second * SECOND_MS, durationMs: 100 })),
 ];

@@ -7,6 +7,3 @@ export interface Status {
   icon: IconName;
   label: string;
 }
-
-/** The app calls a phone on time while its offset is below this. */
-export const ON_TIME_LIMIT_MS = 1000;

@@ -1,3 +1,5 @@
+const ON_TIME_LIMIT_MS = 1000;
+
 interface Times {
   deviceEpochMs: number;
   /** The best known time. Equals `deviceEpochMs` while the offset is unknown. */
@@ -25,3 +27,12 @@ interface ReadingAfterRestart extends Times {
 /** Both clocks at one instant. */
 export type ClockReading =
   (Times & { status: 'neverSynced' }) | ReadingAfterRestart | SyncedReading;
+
+/** Returns the measured or estimated offset, or null if it is unknown. */
+export function getKnownOffsetMs(reading: ClockReading): number | null {
+  return reading.status === 'neverSynced' ? null : reading.offsetMs;
+}
+
+export function isOnTime({ offsetMs }: SyncedReading): boolean {
+  return Math.abs(offsetMs) < ON_TIME_LIMIT_MS;
+}

@@ -1,5 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, YEAR_MS } from '@/constants/time';
 
+import { ceilToMultiple } from './roundToMultiple';
+
 export const MINUS_SIGN = '−';
 
 /** Shown in place of a value that is not known. */
@@ -66,7 +68,7 @@ export function describeOffset(offsetMs: number, secondDecimals: SecondDecimals 
 /** Rounds up, so that the text never claims more precision than `boundMs`. */
 export function formatErrorBound(boundMs: number): string {
   const stepMs = boundMs < SECOND_MS ? 1 : 100;
-  return formatDuration(Math.max(1, Math.ceil(boundMs / stepMs) * stepMs));
+  return formatDuration(Math.max(1, ceilToMultiple(boundMs, stepMs)));
 }
 
 /** Formats a configured duration without rounding: "500 ms", "2.25 s", "1 min 30 s", "6 h". */

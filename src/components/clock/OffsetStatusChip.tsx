@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { StatusChip } from '@/components/layouts/StatusChip';
-import { ON_TIME_LIMIT_MS } from '@/constants/status';
 import { useHasRoot } from '@/hooks/useHasRoot';
 import { useSetting } from '@/hooks/useSetting';
-import type { ClockReading } from '@/models/ClockReading';
+import { type ClockReading, isOnTime } from '@/models/ClockReading';
 
 /** Rates the offset against zero with root, and against the threshold without it. */
 export function OffsetStatusChip({ reading }: { reading: ClockReading }): ReactElement | null {
@@ -23,7 +22,7 @@ export function OffsetStatusChip({ reading }: { reading: ClockReading }): ReactE
       />
     );
   }
-  if (Math.abs(reading.offsetMs) < ON_TIME_LIMIT_MS) {
+  if (isOnTime(reading)) {
     return <StatusChip tone="success" icon="check-circle" label="On time" />;
   }
   if (hasRoot) {

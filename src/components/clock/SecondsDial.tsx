@@ -1,12 +1,12 @@
 import { Canvas, Circle, Points, type SkPoint } from '@shopify/react-native-skia';
 import { memo, type ReactElement } from 'react';
 
+import { SHORT_PIP_SECONDS } from '@/constants/pips';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 /** Lengths are for a dial of this diameter, and scale with `size`. */
 const DESIGN_SIZE = 300;
 const OUTER_RADIUS = 145;
-const SHORT_PIP_SECONDS = [55, 56, 57, 58, 59];
 const TICK_SECONDS = Array.from({ length: 54 }, (_, index) => index + 1);
 
 export interface SecondsDialProps {

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { FIRST_SHORT_PIP_ONSET_MS } from '@/constants/pips';
-import { SECOND_MS } from '@/constants/time';
+import { SHORT_PIP_SECONDS } from '@/constants/pips';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 const LONG_PIP_SECOND = 60;
-const FIRST_SHORT_PIP_SECOND = FIRST_SHORT_PIP_ONSET_MS / SECOND_MS;
+const PIP_SECONDS = [...SHORT_PIP_SECONDS, LONG_PIP_SECOND];
 const TICK_SECONDS = Array.from({ length: LONG_PIP_SECOND }, (_, index) => index + 1);
 
 interface SecondsScaleProps {
@@ -28,7 +27,7 @@ export function SecondsScale({ width, second }: SecondsScaleProps): ReactElement
         backgroundColor: colors.pipAccent,
       };
     }
-    if (tickSecond >= FIRST_SHORT_PIP_SECOND) {
+    if (SHORT_PIP_SECONDS.includes(tickSecond)) {
       const diameter = isCurrent ? 12 : 7;
       return { width: diameter, height: diameter, backgroundColor: colors.pipAccent };
     }
@@ -47,7 +46,7 @@ export function SecondsScale({ width, second }: SecondsScaleProps): ReactElement
       {TICK_SECONDS.map((tickSecond) => (
         <View
           key={tickSecond}
-          style={[styles.cell, tickSecond >= FIRST_SHORT_PIP_SECOND && styles.pipCell]}
+          style={[styles.cell, PIP_SECONDS.includes(tickSecond) && styles.pipCell]}
         >
           <View style={[styles.tick, getTickStyle(tickSecond)]} />
         </View>

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/constants/time';
-import type { ClockReading } from '@/models/ClockReading';
+import { type ClockReading, getKnownOffsetMs } from '@/models/ClockReading';
 import { formatAge } from '@/utils/formatDuration';
 
 export const UNSYNCED_LABELS = {
@@ -9,7 +9,7 @@ export const UNSYNCED_LABELS = {
 
 /** Names the time that `reading.referenceEpochMs` holds. */
 export function getTimeSourceLabel(reading: ClockReading): string {
-  if (reading.status === 'neverSynced' || reading.offsetMs === null) {
+  if (getKnownOffsetMs(reading) === null) {
     return 'Device time';
   }
   return reading.status === 'synced' ? 'Reference time' : 'Estimated time';

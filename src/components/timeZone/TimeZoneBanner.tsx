@@ -10,9 +10,10 @@ import { ZoneNotice } from './ZoneNotice';
 export function TimeZoneBanner(): ReactElement | null {
   const alert = useTimeZoneState('alert');
   const locationIssue = useTimeZoneState('locationIssue');
+  const phoneZoneNotice = usePhoneZoneNotice();
   const notices = {
     location: locationIssue && LOCATION_NOTICES[locationIssue.type],
-    phoneZone: usePhoneZoneNotice(),
+    phoneZone: phoneZoneNotice,
   };
   const notice = alert && notices[alert];
 

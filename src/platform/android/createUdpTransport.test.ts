@@ -1,7 +1,7 @@
 import { NativeModules } from 'react-native';
 
 import { createNtpTimeSource } from '@/services/ntp/createNtpTimeSource';
-import { FakeUdpSocketsModule } from '@tests/support/FakeUdpSocketsModule';
+import { FakeUdpSocketsModule } from '@tests/support/native/FakeUdpSocketsModule';
 import { advanceUntilSettled, createPhoneAt } from '@tests/support/startServices';
 
 // The library's own JS runs here. It reads its native module on import, so that comes first.

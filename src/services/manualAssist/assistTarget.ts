@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@/constants/time';
 import type { ClockReading } from '@/models/ClockReading';
 import type { SystemSettings } from '@/platform/SystemSettings';
 import { formatAtOffset, FULL_DATE_PATTERN, getTimePattern } from '@/utils/formatTime';
+import { floorToMultiple, roundToMultiple } from '@/utils/roundToMultiple';
 
 export interface AssistTarget {
   /** The whole minute to enter. */
@@ -17,10 +18,6 @@ export interface TargetText {
 
 type SystemZone = Pick<SystemSettings, 'getSystemOffsetMin'>;
 
-function floorToMinute(epochMs: number): number {
-  return Math.floor(epochMs / MINUTE_MS) * MINUTE_MS;
-}
-
 /**
  * With `resetsSeconds`, the target is the next minute of reference time, to be confirmed when
  * `remainingMs` ends. Otherwise the clock can move only by whole minutes: the target is the
@@ -31,11 +28,11 @@ export function getAssistTarget(
   resetsSeconds: boolean,
 ): AssistTarget {
   if (resetsSeconds) {
-    const epochMs = floorToMinute(referenceEpochMs) + MINUTE_MS;
+    const epochMs = floorToMultiple(referenceEpochMs, MINUTE_MS) + MINUTE_MS;
     return { epochMs, remainingMs: epochMs - referenceEpochMs };
   }
-  const deviceMinuteMs = floorToMinute(deviceEpochMs);
-  const stepMs = Math.round((referenceEpochMs - deviceEpochMs) / MINUTE_MS) * MINUTE_MS;
+  const deviceMinuteMs = floorToMultiple(deviceEpochMs, MINUTE_MS);
+  const stepMs = roundToMultiple(referenceEpochMs - deviceEpochMs, MINUTE_MS);
   return {
     epochMs: deviceMinuteMs + stepMs,
     remainingMs: deviceMinuteMs + MINUTE_MS - deviceEpochMs,

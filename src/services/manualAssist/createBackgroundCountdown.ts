@@ -5,6 +5,7 @@ import type { CancelTimeout } from '@/platform/Timer';
 import type { Unsubscribe } from '@/platform/Unsubscribe';
 import type { ReferenceClock } from '@/services/referenceTime/ReferenceClock';
 import type { SettingsStore } from '@/services/storage/createSettingsStore';
+import { roundToMultiple } from '@/utils/roundToMultiple';
 
 import { formatTarget, getAssistTarget, getConfirmInstruction } from './assistTarget';
 import { createClockStepMeter } from './createClockStepMeter';
@@ -23,14 +24,14 @@ export interface BackgroundCountdown {
   stopCountdown(): void;
 }
 
-type EndCause = 'timeSet' | 'dismissal' | 'timeout';
+export type CountdownEndCause = 'timeSet' | 'dismissal' | 'timeout';
 
 interface BackgroundCountdownDependencies {
   platform: Pick<Platform, 'clock' | 'countdownOverlay' | 'systemSettings' | 'timer'>;
   settings: SettingsStore;
   referenceClock: ReferenceClock;
   /** Reports that the countdown stopped without a call to `stopCountdown`. */
-  onEnd(cause: EndCause): void;
+  onEnd(cause: CountdownEndCause): void;
 }
 
 export function createBackgroundCountdown({
@@ -76,8 +77,8 @@ export function createBackgroundCountdown({
       systemSettings.getSystemOffsetMin(wallClockMs) -
       systemSettings.getSystemOffsetMin(wallClockMs - stepMs);
     const localStepMs = stepMs + offsetChangeMin * MINUTE_MS;
-    const dayCount = Math.round(localStepMs / DAY_MS);
-    return dayCount !== 0 && Math.abs(localStepMs - dayCount * DAY_MS) < SECOND_MS;
+    const wholeDaysMs = roundToMultiple(localStepMs, DAY_MS);
+    return wholeDaysMs !== 0 && Math.abs(localStepMs - wholeDaysMs) < SECOND_MS;
   }
 
   /** Settings has separate pickers for the zone, the date and the time. Only the last counts. */
@@ -105,7 +106,7 @@ export function createBackgroundCountdown({
     }
   }
 
-  function endCountdown(cause: EndCause): void {
+  function endCountdown(cause: CountdownEndCause): void {
     stopCountdown();
     onEnd(cause);
   }

@@ -1,3 +1,4 @@
+import { matchMeasuredMs } from '@tests/support/matchMeasuredMs';
 import { openAssistSession } from '@tests/support/openAssistSession';
 import { advanceUntilSettled, startServices } from '@tests/support/startServices';
 
@@ -42,7 +43,7 @@ test('records a manual event with the new offset and the step that the user made
     kind: 'manual',
     result: 'ok',
     applied: false,
-    offsetMs: expect.closeTo(300, -1),
+    offsetMs: matchMeasuredMs(300),
     correctedMs: -42_300,
   });
 });
@@ -55,7 +56,7 @@ test('derives the result from the last sync when the re-check fails', async () =
 
   expect(session.manualAssist.getState()).toMatchObject({
     verdict: 'done',
-    offsetMs: expect.closeTo(300, -1),
+    offsetMs: matchMeasuredMs(300),
     checkFailure: { message: expect.stringContaining('No network') },
   });
 });
@@ -127,7 +128,7 @@ test('keeps counting after a visit to another app', async () => {
 
 test('does not take the end of a permission prompt for the return from Settings', async () => {
   const { manualAssist, phone } = await openAssistSession();
-  phone.notifier.changeListeners.addListener(() => phone.appLifecycle.setForeground(false));
+  phone.notifier.promptListeners.addListener(() => phone.appLifecycle.setForeground(false));
   jest.spyOn(phone.systemSettings, 'openPage').mockResolvedValue();
   await manualAssist.openDateSettings();
 

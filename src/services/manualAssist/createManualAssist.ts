@@ -8,7 +8,11 @@ import type { ReferenceClock } from '@/services/referenceTime/ReferenceClock';
 import type { SettingsStore } from '@/services/storage/createSettingsStore';
 import type { SyncFailure, SyncService, SyncState, SyncTrigger } from '@/services/sync/SyncService';
 
-import { COUNTDOWN_TIMEOUT_MS, createBackgroundCountdown } from './createBackgroundCountdown';
+import {
+  COUNTDOWN_TIMEOUT_MS,
+  type CountdownEndCause,
+  createBackgroundCountdown,
+} from './createBackgroundCountdown';
 import { createClockStepMeter } from './createClockStepMeter';
 import { getAssistVerdict } from './getAssistVerdict';
 import type { CountingState, ManualAssistState } from './ManualAssistState';
@@ -37,12 +41,7 @@ export function createManualAssist(dependencies: ManualAssistDependencies): Manu
   const { appLifecycle, clock, notifier, systemSettings } = platform;
   const { setState, ...store } = createStore<ManualAssistState>(() => ({ phase: 'closed' }));
   const stepMeter = createClockStepMeter(clock);
-  const countdown = createBackgroundCountdown({
-    ...dependencies,
-    // In split screen the app stays in the foreground, so no return follows the clock change.
-    onEnd: (cause) =>
-      cause === 'timeSet' && appLifecycle.isForeground() ? finishAttempt() : updatePips(),
-  });
+  const countdown = createBackgroundCountdown({ ...dependencies, onEnd: handleCountdownEnd });
   let releasePips: ReleasePips | null = null;
   let latestTrigger: SyncTrigger | null = null;
   let isAwaitingReturn = false;
@@ -127,6 +126,15 @@ export function createManualAssist(dependencies: ManualAssistDependencies): Manu
     const state = store.getState();
     if (state.phase === 'result') {
       checkResult({ type: 'checkOnly' }, state.clockStepMs);
+    }
+  }
+
+  function handleCountdownEnd(cause: CountdownEndCause): void {
+    // In split screen the app stays in the foreground, so no return follows the clock change.
+    if (cause === 'timeSet' && appLifecycle.isForeground()) {
+      finishAttempt();
+    } else {
+      updatePips();
     }
   }
 

@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@/constants/time';
+import { roundToMultiple } from '@/utils/roundToMultiple';
 
 /** `done`, or the most likely reason why the clock is still off. */
 export type AssistVerdict =
@@ -31,7 +32,7 @@ export function getManualPrecisionMs(resetsSeconds: boolean): number {
 }
 
 function isWholeMinutes(durationMs: number): boolean {
-  return Math.abs(durationMs - Math.round(durationMs / MINUTE_MS) * MINUTE_MS) <= SET_LATENCY_MS;
+  return Math.abs(durationMs - roundToMultiple(durationMs, MINUTE_MS)) <= SET_LATENCY_MS;
 }
 
 export function getAssistVerdict({

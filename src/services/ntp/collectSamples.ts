@@ -1,4 +1,5 @@
 import type { Datagram } from '@/platform/UdpTransport';
+import { raceTimeout } from '@/utils/raceTimeout';
 
 import { createSocketGroup } from './createSocketGroup';
 import { evaluateReply } from './evaluateReply';
@@ -12,7 +13,6 @@ import {
   createSocketError,
   createTimeoutError,
 } from './queryErrors';
-import { raceTimeout } from './raceTimeout';
 import type { Sample } from './Sample';
 
 interface SamplingOptions {

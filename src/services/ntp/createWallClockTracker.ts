@@ -2,7 +2,7 @@ import type { DeviceClock } from '@/platform/DeviceClock';
 
 import type { OffsetInterval } from './OffsetInterval';
 
-export interface WallClockState {
+interface WallClockState {
   /** Wall clock minus monotonic clock. Too low by less than the wall clock's resolution. */
   wallClockAtBootMs: number;
   /** Increases whenever the wall clock has stepped since the previous reading. */

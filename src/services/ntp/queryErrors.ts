@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@/constants/time';
 import { formatExactDuration } from '@/utils/formatDuration';
+import { ceilToMultiple } from '@/utils/roundToMultiple';
 
 import type { RejectionReason } from './evaluateReply';
 import { TimeSourceError } from './TimeSourceError';
@@ -7,6 +8,7 @@ import { TimeSourceError } from './TimeSourceError';
 export type BadReplyCause = RejectionReason | 'clockStepped' | 'noMajority' | 'unconfirmedOffset';
 
 const RETRY_ADVICE = 'Try again, or choose another server.';
+const RETRY_LATER_ADVICE = 'Try again later, or choose another server.';
 
 const BAD_REPLY_TEXTS: Record<BadReplyCause, { message: string; advice: string }> = {
   malformed: {
@@ -16,7 +18,7 @@ const BAD_REPLY_TEXTS: Record<BadReplyCause, { message: string; advice: string }
   originMismatch: { message: 'Server’s reply did not match the request', advice: RETRY_ADVICE },
   rateLimited: {
     message: 'Server asked for fewer requests',
-    advice: 'Try again later, or choose another server.',
+    advice: RETRY_LATER_ADVICE,
   },
   accessDenied: {
     message: 'Server refused access',
@@ -24,7 +26,7 @@ const BAD_REPLY_TEXTS: Record<BadReplyCause, { message: string; advice: string }
   },
   unsynchronized: {
     message: 'Server’s own clock is not synchronised',
-    advice: 'Try again later, or choose another server.',
+    advice: RETRY_LATER_ADVICE,
   },
   invalidTimestamps: { message: 'Server sent an invalid time', advice: RETRY_ADVICE },
   clockStepped: { message: 'The phone’s clock changed during the sync', advice: 'Try again.' },
@@ -45,7 +47,7 @@ export function createBackoffError(remainingMs: number): TimeSourceError {
   if (remainingMs === Infinity) {
     return createBadReplyError('accessDenied');
   }
-  const waitText = formatExactDuration(Math.ceil(remainingMs / SECOND_MS) * SECOND_MS);
+  const waitText = formatExactDuration(ceilToMultiple(remainingMs, SECOND_MS));
   return new TimeSourceError(
     'badReply',
     BAD_REPLY_TEXTS.rateLimited.message,

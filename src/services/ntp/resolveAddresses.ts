@@ -1,9 +1,10 @@
 import ipaddr from 'ipaddr.js';
 
+import { raceTimeout } from '@/utils/raceTimeout';
+
 import { interleaveFamilies, normalizeIp } from './ipAddress';
 import type { QueryContext } from './QueryContext';
 import { createBackoffError, createTimeoutError, createUnresolvedHostError } from './queryErrors';
-import { raceTimeout } from './raceTimeout';
 
 const MAX_ADDRESS_COUNT = 4;
 

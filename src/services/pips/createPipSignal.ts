@@ -39,6 +39,7 @@ export function createPipSignal({ platform, referenceClock }: PipSignalDependenc
       stopLoop ??= startAlignedLoop({
         platform,
         getReferenceEpochMs: () => referenceClock.getReading().referenceEpochMs,
+        // An error that arrives after the loop has stopped is ignored.
         onError: () => setState({ hasPlaybackFailed: stopLoop !== null }),
       });
     } else if (stopLoop !== null) {

@@ -1,6 +1,7 @@
 import { FIRST_SHORT_PIP_ONSET_MS, LONG_PIP } from '@/constants/pips';
 import { MINUTE_MS } from '@/constants/time';
 import type { Platform } from '@/platform/Platform';
+import { roundToMultiple } from '@/utils/roundToMultiple';
 
 const CHECK_INTERVAL_MS = 250;
 /** After a seek, the reported position takes about a second to include the output latency. */
@@ -20,7 +21,7 @@ interface AlignedLoopOptions {
 /** Returns how far `positionMs` is ahead of `epochMs` around the loop, from −30 s to +30 s. */
 function getLoopErrorMs(positionMs: number, epochMs: number): number {
   const differenceMs = positionMs - (epochMs % MINUTE_MS);
-  return differenceMs - Math.round(differenceMs / MINUTE_MS) * MINUTE_MS;
+  return differenceMs - roundToMultiple(differenceMs, MINUTE_MS);
 }
 
 function canSeekInSilence(positionMs: number): boolean {

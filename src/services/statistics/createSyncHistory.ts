@@ -8,6 +8,7 @@ import type { ReferenceClock } from '@/services/referenceTime/ReferenceClock';
 import type { Repositories } from '@/services/storage/Repositories';
 import { createTaskQueue } from '@/utils/createTaskQueue';
 import { formatAtOffset } from '@/utils/formatTime';
+import { waitForDelay } from '@/utils/waitForDelay';
 
 import { CSV_HEADER, formatCsvRows } from './historyCsv';
 
@@ -53,7 +54,7 @@ export function createSyncHistory({
   let observerCount = 0;
 
   function yieldThread(): Promise<void> {
-    return new Promise((resolve) => timer.startTimeout(0, resolve));
+    return waitForDelay(timer, 0);
   }
 
   async function readNewestPage(): Promise<void> {

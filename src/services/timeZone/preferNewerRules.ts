@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@/constants/time';
 import type { DisplayZone } from '@/models/DisplayZone';
 import type { SystemSettings } from '@/platform/SystemSettings';
 import { formatUtcOffset } from '@/utils/formatTime';
+import { floorToMultiple } from '@/utils/roundToMultiple';
 
 /** Modern offset changes fall on a multiple of this, so one slow phone look-up serves an interval. */
 const LOOKUP_INTERVAL_MS = 15 * MINUTE_MS;
@@ -26,7 +27,7 @@ export function preferNewerRules(
   const offsetsMinByStartMs = new Map<number, number>();
 
   function getOffsetMin(epochMs: number): number {
-    const startMs = Math.floor(epochMs / LOOKUP_INTERVAL_MS) * LOOKUP_INTERVAL_MS;
+    const startMs = floorToMultiple(epochMs, LOOKUP_INTERVAL_MS);
     const offsetMin =
       offsetsMinByStartMs.get(startMs) ??
       systemSettings.getZoneOffsetMin(zone.name, startMs) ??

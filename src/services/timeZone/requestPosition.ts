@@ -1,10 +1,9 @@
 import { SECOND_MS } from '@/constants/time';
-import type { Coordinates, LocationSource, PositionResult } from '@/platform/LocationProvider';
+import type { Coordinates, LocationSource } from '@/platform/LocationProvider';
 import type { Platform } from '@/platform/Platform';
+import { raceTimeout } from '@/utils/raceTimeout';
 
 import type { LocationFailure } from './TimeZoneService';
-
-type LocationPlatform = Pick<Platform, 'locationProvider' | 'timer'>;
 
 type RequestResult =
   ({ status: 'ok'; source: LocationSource } & Coordinates) | { status: LocationFailure };
@@ -14,33 +13,25 @@ const SOURCE_TIMEOUTS_MS: Record<LocationSource, number> = {
   network: 10 * SECOND_MS,
 };
 
-function getPositionWithTimeout(
-  { locationProvider, timer }: LocationPlatform,
-  source: LocationSource,
-): Promise<PositionResult> {
-  return new Promise((resolve, reject) => {
-    const cancelTimeout = timer.startTimeout(SOURCE_TIMEOUTS_MS[source], () =>
-      resolve({ status: 'noFix' }),
-    );
-    locationProvider.getPosition(source).finally(cancelTimeout).then(resolve, reject);
-  });
-}
-
 /** Tries GPS if it is on, then the network. It starts no request once `isCancelled` returns true. */
 export async function requestPosition(
-  platform: LocationPlatform,
+  { locationProvider, timer }: Pick<Platform, 'locationProvider' | 'timer'>,
   isCancelled: () => boolean,
 ): Promise<RequestResult> {
-  const sources = await platform.locationProvider.getEnabledSources();
+  const sources = await locationProvider.getEnabledSources();
   for (const source of sources) {
     if (isCancelled()) {
       break;
     }
-    const result = await getPositionWithTimeout(platform, source);
-    if (result.status === 'ok') {
+    const result = await raceTimeout(
+      timer,
+      SOURCE_TIMEOUTS_MS[source],
+      locationProvider.getPosition(source),
+    );
+    if (result?.status === 'ok') {
       return { ...result, source };
     }
-    if (result.status === 'noPlayServices') {
+    if (result?.status === 'noPlayServices') {
       return result;
     }
   }

@@ -14,7 +14,7 @@ import { MINUTE_MS } from '@/constants/time';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useClockReading } from '@/hooks/useClockReading';
 import { useSync } from '@/hooks/useSync';
-import type { ClockReading } from '@/models/ClockReading';
+import { type ClockReading, getKnownOffsetMs } from '@/models/ClockReading';
 import { describeOffset, formatErrorBound, formatOffset, NO_VALUE } from '@/utils/formatDuration';
 
 function explainReading(reading: ClockReading): string {
@@ -34,8 +34,7 @@ export function OffsetCard(): ReactElement {
   const { colors } = useAppTheme();
   const reading = useClockReading(MINUTE_MS);
   const { isSyncing, progress, runSync } = useSync();
-  const offsetMs =
-    progress?.offsetMs ?? (reading.status === 'neverSynced' ? null : reading.offsetMs);
+  const offsetMs = progress?.offsetMs ?? getKnownOffsetMs(reading);
 
   return (
     <SurfaceCard isFlush isRaised>

@@ -6,14 +6,13 @@ import { describeManualPrecision, UNSYNCED_LABELS } from '@/components/clock/rea
 import { SectionLabel } from '@/components/layouts/SectionLabel';
 import { SummaryCard } from '@/components/layouts/SummaryCard';
 import type { IconName } from '@/constants/icons';
-import { ON_TIME_LIMIT_MS } from '@/constants/status';
 import { GAP, MAX_HEADLINE_FONT_SCALE } from '@/constants/theme';
 import { MINUTE_MS } from '@/constants/time';
 import { useAppTheme } from '@/hooks/useAppTheme';
 import { useClockReading } from '@/hooks/useClockReading';
 import { useHasRoot } from '@/hooks/useHasRoot';
 import { useSetting } from '@/hooks/useSetting';
-import type { ClockReading } from '@/models/ClockReading';
+import { type ClockReading, isOnTime } from '@/models/ClockReading';
 import { describeOffset, formatDuration } from '@/utils/formatDuration';
 
 interface ClockSummary {
@@ -33,7 +32,7 @@ function summarizeClock(reading: ClockReading, hasRoot: boolean): ClockSummary {
       needsAttention: true,
     };
   }
-  if (Math.abs(reading.offsetMs) >= ON_TIME_LIMIT_MS) {
+  if (!isOnTime(reading)) {
     return {
       headline: describeOffset(reading.offsetMs, 0),
       icon: 'clock-alert-outline',

@@ -11,6 +11,7 @@ import { MINUTE_MS } from '@/constants/time';
 import { useClockReading } from '@/hooks/useClockReading';
 import { useSetting } from '@/hooks/useSetting';
 import { useSync } from '@/hooks/useSync';
+import { getKnownOffsetMs } from '@/models/ClockReading';
 import { formatAge, formatOffset, NO_VALUE } from '@/utils/formatDuration';
 
 import { ThresholdGauge } from './ThresholdGauge';
@@ -19,7 +20,7 @@ export function ThresholdCard(): ReactElement {
   const thresholdMs = useSetting('thresholdMs');
   const reading = useClockReading(MINUTE_MS);
   const { isSyncing, progress } = useSync();
-  const offsetMs = reading.status === 'neverSynced' ? null : reading.offsetMs;
+  const offsetMs = getKnownOffsetMs(reading);
 
   return (
     <SurfaceCard accessible style={styles.card}>
