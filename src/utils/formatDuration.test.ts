@@ -54,6 +54,7 @@ test.each([
   [0.1, '1 ms'],
   [9.1, '10 ms'],
   [1210, '1.3 s'],
+  [60_400, '1 min 1 s'],
 ])('formatErrorBound rounds %d ms up to %s', (boundMs, expected) => {
   expect(formatErrorBound(boundMs)).toBe(expected);
 });

@@ -67,6 +67,9 @@ export function describeOffset(offsetMs: number, secondDecimals: SecondDecimals 
 
 /** Rounds up, so that the text never claims more precision than `boundMs`. */
 export function formatErrorBound(boundMs: number): string {
+  if (boundMs >= MINUTE_MS) {
+    return formatDuration(ceilToMultiple(boundMs, SECOND_MS));
+  }
   const stepMs = boundMs < SECOND_MS ? 1 : 100;
   return formatDuration(Math.max(1, ceilToMultiple(boundMs, stepMs)));
 }
