@@ -1,7 +1,7 @@
-import { useCallback, useEffect, useState } from 'react';
-
 import { useServices } from '@/contexts/ServicesContext';
 import { useSnackbar } from '@/contexts/SnackbarContext';
+
+import { useForegroundValue } from './useForegroundValue';
 
 interface OverlayPermission {
   isGranted: boolean;
@@ -10,26 +10,14 @@ interface OverlayPermission {
 
 /** Reads the permission again on each return to the app, as only the system settings grant it. */
 export function useOverlayPermission(): OverlayPermission {
-  const { appLifecycle, countdownOverlay } = useServices().platform;
+  const { countdownOverlay } = useServices().platform;
   const showSnackbar = useSnackbar();
-  const [isGranted, setIsGranted] = useState(() => countdownOverlay.hasOverlayPermission());
-
-  const readPermission = useCallback(
-    () => setIsGranted(countdownOverlay.hasOverlayPermission()),
-    [countdownOverlay],
-  );
-
-  useEffect(
-    () => appLifecycle.subscribeToForeground(readPermission),
-    [appLifecycle, readPermission],
-  );
+  const isGranted = useForegroundValue(() => countdownOverlay.hasOverlayPermission());
 
   function openPermissionPage(): void {
-    countdownOverlay
-      .openOverlayPermissionPage()
-      .then(readPermission, () =>
-        showSnackbar('Could not open that page. Look for “Display over other apps” in Settings.'),
-      );
+    countdownOverlay.openOverlayPermissionPage().catch(() => {
+      showSnackbar('Could not open that page. Look for “Display over other apps” in Settings.');
+    });
   }
 
   return { isGranted, openPermissionPage };
