@@ -126,7 +126,7 @@ test('keeps counting after a visit to another app', async () => {
   expect(manualAssist.getState()).toMatchObject({ phase: 'counting', isRefreshing: false });
 });
 
-test('does not take the end of a permission prompt for the return from Settings', async () => {
+test('does not treat the end of a permission prompt as the return from Settings', async () => {
   const { manualAssist, phone } = await openAssistSession();
   phone.notifier.promptListeners.addListener(() => phone.appLifecycle.setForeground(false));
   jest.spyOn(phone.systemSettings, 'openPage').mockResolvedValue();

@@ -63,8 +63,12 @@ describe('decodePacket', () => {
     expect(decodePacket(REPLY_BYTES)).toEqual(REPLY);
   });
 
-  it('reads a packet inside a larger buffer, and ignores its extension fields', () => {
-    const bytes = Uint8Array.of(9, 9, 9, ...REPLY_BYTES, 9, 9, 9, 9).subarray(3);
+  it('ignores extension fields', () => {
+    expect(decodePacket(Uint8Array.of(...REPLY_BYTES, 9, 9, 9, 9))).toEqual(REPLY);
+  });
+
+  it('reads a packet that starts inside a larger buffer', () => {
+    const bytes = Uint8Array.of(9, 9, 9, ...REPLY_BYTES).subarray(3);
 
     expect(decodePacket(bytes)).toEqual(REPLY);
   });

@@ -106,7 +106,7 @@ describe.each(['DENY', 'RSTR'] as const)('a %s kiss', (response) => {
     return phone;
   }
 
-  it('still bars the address a day later, in a new process', async () => {
+  it('still blocks the address a day later, in a new process', async () => {
     const { network, runQuery } = createNtpClient(await createPhoneAfterKiss());
 
     await expect(runQuery('ntp', SINGLE_ADDRESS)).rejects.toThrow('Server refused access');

@@ -54,7 +54,7 @@ describe('a reply', () => {
   });
 
   it.each(['sntp', 'ntp', 'burst'] as const)(
-    'at stratum 0 leaves %s to the host’s other address',
+    'at stratum 0 makes %s use the host’s other address',
     async (protocol) => {
       const { phone, network, runQuery } = createNtpClient();
       phone.dnsResolver.addresses = ['192.0.2.1', '192.0.2.2'];

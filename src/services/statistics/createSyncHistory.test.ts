@@ -65,15 +65,25 @@ describe('loading', () => {
     expect(phone.database.readCount).toBe(1);
   });
 
-  test('keeps the loaded events after a failed chunk, and continues on retry', async () => {
+  async function loadHistoryWithFailedChunk() {
     const { phone, history, getProgress } = await startHistory(200);
     const unsubscribe = history.subscribe(() => (phone.database.shouldFailReads = true));
     history.observeEvents();
     await finishLoading();
-    expect(getProgress()).toEqual(['failed', 50]);
-
     unsubscribe();
     phone.database.shouldFailReads = false;
+    return { history, getProgress };
+  }
+
+  test('keeps the loaded events after a failed chunk', async () => {
+    const { getProgress } = await loadHistoryWithFailedChunk();
+
+    expect(getProgress()).toEqual(['failed', 50]);
+  });
+
+  test('continues after a failed chunk on retry', async () => {
+    const { history, getProgress } = await loadHistoryWithFailedChunk();
+
     history.retryLoad();
     await finishLoading();
 

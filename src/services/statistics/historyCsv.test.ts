@@ -9,7 +9,7 @@ function getServerCell(server: string) {
   return parse<{ server: string }>(csv, { header: true }).data[0].server;
 }
 
-test('writes a UTC time, and a negative offset as a plain number', () => {
+test('writes the header and every column of a correction', () => {
   const event = createSampleEvent({
     kind: 'auto',
     offsetMs: -41.23456,

@@ -81,7 +81,7 @@ describe('in root mode', () => {
     },
   );
 
-  it('does not apply a custom offset unasked', async () => {
+  it('does not apply a custom offset without a request', async () => {
     const phone = createTravellingPhone();
     const { settings } = await startZoneMonitoring(phone, { mode: 'root' });
 
