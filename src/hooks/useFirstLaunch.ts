@@ -10,10 +10,10 @@ import { useSaveSettings } from './useSaveSettings';
 interface FirstLaunch {
   /** Null while the probe runs. */
   access: RootAccess | null;
-  isAskingForNotifications: boolean;
+  isNotificationDialogOpen: boolean;
   probeRoot(): void;
   submitServer(server: string): Promise<void>;
-  answerNotificationQuestion(isAccepted: boolean): Promise<void>;
+  submitNotificationChoice(isAccepted: boolean): Promise<void>;
 }
 
 /** The steps of first launch: probe for root, choose a server, then ask about notifications. */
@@ -21,7 +21,7 @@ export function useFirstLaunch(): FirstLaunch {
   const { platform, rootShell } = useServices();
   const { access, isProbing, probeRoot } = useRootAccess();
   const saveSettings = useSaveSettings();
-  const [isAskingForNotifications, setIsAskingForNotifications] = useState(false);
+  const [isNotificationDialogOpen, setIsNotificationDialogOpen] = useState(false);
 
   useEffect(() => {
     // A stored answer means that the app was closed during first launch: do not prompt again.
@@ -31,14 +31,14 @@ export function useFirstLaunch(): FirstLaunch {
   }, [rootShell]);
 
   async function submitServer(server: string): Promise<void> {
-    const canAsk = canRequestPermission(await platform.notifier.getPermission());
+    const canPrompt = canRequestPermission(await platform.notifier.getPermission());
     const mode = access === 'granted' ? 'root' : 'rootless';
-    const isSaved = await saveSettings({ server, mode, firstLaunchCompleted: !canAsk });
-    setIsAskingForNotifications(isSaved && canAsk);
+    const isSaved = await saveSettings({ server, mode, firstLaunchCompleted: !canPrompt });
+    setIsNotificationDialogOpen(isSaved && canPrompt);
   }
 
-  async function answerNotificationQuestion(isAccepted: boolean): Promise<void> {
-    setIsAskingForNotifications(false);
+  async function submitNotificationChoice(isAccepted: boolean): Promise<void> {
+    setIsNotificationDialogOpen(false);
     if (isAccepted) {
       await platform.notifier.requestPermission();
     }
@@ -47,9 +47,9 @@ export function useFirstLaunch(): FirstLaunch {
 
   return {
     access: isProbing ? null : access,
-    isAskingForNotifications,
+    isNotificationDialogOpen,
     probeRoot,
     submitServer,
-    answerNotificationQuestion,
+    submitNotificationChoice,
   };
 }

@@ -1,7 +1,7 @@
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 
-import { findHostProblem } from './findHostProblem';
+import { findHostError } from './findHostError';
 
 export const NTP_PORT = 123;
 
@@ -16,7 +16,7 @@ export type ServerAddressResult =
 
 const MAX_PORT = 65_535;
 
-/** Soft hyphens, zero-width characters and direction marks, which come along with copied text. */
+/** Soft hyphens, zero-width characters and direction marks, which pasted text can contain. */
 const INVISIBLE_PATTERN = /[\u00ad\u061c\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufeff]/g;
 const TYPOGRAPHIC_HYPHEN_PATTERN = /[\u2010-\u2015\u2212]/g;
 const IDEOGRAPHIC_FULL_STOP_PATTERN = /\u3002/g;
@@ -25,7 +25,7 @@ const IDEOGRAPHIC_FULL_STOP_PATTERN = /\u3002/g;
 export function parseServerAddress(input: string): ServerAddressResult {
   const text = normalizeInput(input);
   const { host, portText } = splitHostAndPort(text);
-  const message = findSyntaxProblem(text) ?? findHostProblem(host) ?? findPortProblem(portText);
+  const message = findSyntaxError(text) ?? findHostError(host) ?? findPortError(portText);
   if (message !== null) {
     return { isValid: false, message };
   }
@@ -79,7 +79,7 @@ function splitHostAndPort(text: string): { host: string; portText: string } {
   };
 }
 
-function findSyntaxProblem(text: string): string | null {
+function findSyntaxError(text: string): string | null {
   const scheme = /^[a-z][a-z0-9+-]{0,15}:\/\//.exec(text)?.[0];
   if (scheme !== undefined) {
     return `Remove “${scheme}” from the start.`;
@@ -97,7 +97,7 @@ function findSyntaxProblem(text: string): string | null {
   return null;
 }
 
-function findPortProblem(portText: string): string | null {
+function findPortError(portText: string): string | null {
   const port = Number(portText);
   const isValid = /^\d+$/.test(portText) && port >= 1 && port <= MAX_PORT;
   return isValid ? null : `The port must be a number from 1 to ${MAX_PORT}.`;

@@ -7,7 +7,7 @@ export const MINUS_SIGN = '−';
 /** Shown in place of a value that is not known. */
 export const NO_VALUE = '—';
 
-/** A screen's clock reading can be a minute old. A lower age means that the clock was reset. */
+/** A stale reading gives an age as low as −1 min. Below this limit, the clock was reset. */
 const MIN_KNOWN_AGE_MS = -2 * MINUTE_MS;
 
 /** The number of decimals shown between one second and one minute. */

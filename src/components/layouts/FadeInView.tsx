@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 const DURATION_MS = 240;
 const RISE_DISTANCE = 12;
 
-/** Fades in and rises when it mounts. Reanimated skips the motion if the phone asks for less. */
+/** Fades in and rises when it mounts. Reanimated skips the animation under reduced motion. */
 export function FadeInView({ style, ...viewProps }: ViewProps): ReactElement {
   const progress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({

@@ -5,7 +5,7 @@ import { formatZoneName } from '@/utils/formatZone';
 
 import type { ZoneActionLabel, ZoneNoticeContent } from './ZoneNotice';
 
-interface PhoneZoneFacts extends PhoneZoneComparison {
+interface PhoneZoneState extends PhoneZoneComparison {
   /** `displayZone.name`. */
   zoneName: string;
   tzMode: Settings['tzMode'];
@@ -20,7 +20,7 @@ function formatZone(zoneId: string, offsetMin: number): string {
 }
 
 /** Returns a sentence and a space if the target is not the display zone, or else no text. */
-function explainSubstitute({ phoneRules, zoneName }: PhoneZoneFacts, target: string): string {
+function explainSubstitute({ phoneRules, zoneName }: PhoneZoneState, target: string): string {
   if (phoneRules === 'current') {
     return '';
   }
@@ -32,7 +32,7 @@ function explainSubstitute({ phoneRules, zoneName }: PhoneZoneFacts, target: str
   return `${cause}, but ${formatZoneName(target)} has the same time. `;
 }
 
-function describeNoTarget({ tzMode, zoneName }: PhoneZoneFacts): ZoneNoticeContent {
+function describeNoTarget({ tzMode, zoneName }: PhoneZoneState): ZoneNoticeContent {
   return {
     tone: 'primary',
     title: 'Shown in Sixpip only',
@@ -44,25 +44,25 @@ function describeNoTarget({ tzMode, zoneName }: PhoneZoneFacts): ZoneNoticeConte
   };
 }
 
-function describeOutdatedRules(facts: PhoneZoneFacts, target: string): ZoneNoticeContent {
-  const { zoneName, displayOffsetMin, hasRoot } = facts;
+function describeOutdatedRules(state: PhoneZoneState, target: string): ZoneNoticeContent {
+  const { zoneName, displayOffsetMin, hasRoot } = state;
   const hasSubstitute = target !== zoneName;
-  const remedy = hasSubstitute
+  const adviceText = hasSubstitute
     ? `Set your phone to ${formatZoneName(target)}, which has the right time.`
     : 'Check for a system update.';
   return {
     tone: 'warning',
     title: 'Your phone’s zone rules are out of date',
-    body: `${formatZoneName(zoneName)} is now on ${formatUtcOffset(displayOffsetMin)}, as Sixpip shows. ${remedy}`,
+    body: `${formatZoneName(zoneName)} is now on ${formatUtcOffset(displayOffsetMin)}, as Sixpip shows. ${adviceText}`,
     actionLabels: hasSubstitute ? [hasRoot ? 'Set phone’s zone' : 'Open date settings'] : [],
   };
 }
 
-function describeMismatch(facts: PhoneZoneFacts, target: string): ZoneNoticeContent {
-  const { tzMode, applyStatus, hasRoot } = facts;
-  const targetText = formatZone(target, facts.displayOffsetMin);
-  const situation = `Your phone is still on ${formatZone(facts.phoneZoneId, facts.phoneOffsetMin)}. ${explainSubstitute(facts, target)}`;
-  const manualStep = `In date settings, ${facts.isAutoTimeZoneEnabled ? 'turn off automatic time zone and ' : ''}choose ${targetText}.`;
+function describeMismatch(state: PhoneZoneState, target: string): ZoneNoticeContent {
+  const { tzMode, applyStatus, hasRoot } = state;
+  const targetText = formatZone(target, state.displayOffsetMin);
+  const statusText = `Your phone is still on ${formatZone(state.phoneZoneId, state.phoneOffsetMin)}. ${explainSubstitute(state, target)}`;
+  const instructionText = `In date settings, ${state.isAutoTimeZoneEnabled ? 'turn off automatic time zone and ' : ''}choose ${targetText}.`;
   const title =
     tzMode === 'offset' ? 'Shown in Sixpip only' : `Set your phone to ${formatZoneName(target)}`;
 
@@ -70,21 +70,21 @@ function describeMismatch(facts: PhoneZoneFacts, target: string): ZoneNoticeCont
     return {
       tone: 'error',
       title: 'Could not set your phone’s zone',
-      body: situation + manualStep,
+      body: statusText + instructionText,
       actionLabels: ['Open date settings', 'Set phone’s zone'],
     };
   }
   return {
     tone: 'primary',
     title,
-    body: situation + (hasRoot ? `Sixpip can set it to ${targetText}.` : manualStep),
+    body: statusText + (hasRoot ? `Sixpip can set it to ${targetText}.` : instructionText),
     actionLabels: [hasRoot ? 'Set phone’s zone' : 'Open date settings'],
   };
 }
 
-function describeMatch(facts: PhoneZoneFacts, target: string): ZoneNoticeContent | null {
-  const { tzMode, applyStatus, phoneZoneId, phoneOffsetMin } = facts;
-  const explanation = phoneZoneId === target ? explainSubstitute(facts, target) : '';
+function describeMatch(state: PhoneZoneState, target: string): ZoneNoticeContent | null {
+  const { tzMode, applyStatus, phoneZoneId, phoneOffsetMin } = state;
+  const explanation = phoneZoneId === target ? explainSubstitute(state, target) : '';
   const phoneText = formatZone(phoneZoneId, phoneOffsetMin);
   const actionLabels: ZoneActionLabel[] =
     tzMode === 'location' || tzMode === 'zone' ? ['Choose a zone'] : [];
@@ -102,19 +102,19 @@ function describeMatch(facts: PhoneZoneFacts, target: string): ZoneNoticeContent
   }
   return {
     tone: 'success',
-    title: `Your phone shows ${formatZoneName(facts.zoneName)} time`,
+    title: `Your phone shows ${formatZoneName(state.zoneName)} time`,
     body: `${explanation}It is already on ${phoneText}.`,
     actionLabels,
   };
 }
 
 /** Says how the phone's zone relates to the display zone, or returns null if that is obvious. */
-export function describePhoneZone(facts: PhoneZoneFacts): ZoneNoticeContent | null {
-  const { targetZoneId, zoneName, phoneZoneId } = facts;
+export function describePhoneZone(state: PhoneZoneState): ZoneNoticeContent | null {
+  const { targetZoneId, zoneName, phoneZoneId } = state;
   if (targetZoneId === null) {
-    return facts.tzMode === 'system' ? null : describeNoTarget(facts);
+    return state.tzMode === 'system' ? null : describeNoTarget(state);
   }
-  if (facts.applyStatus === 'applying') {
+  if (state.applyStatus === 'applying') {
     return {
       tone: 'primary',
       icon: 'shield-sync-outline',
@@ -124,13 +124,13 @@ export function describePhoneZone(facts: PhoneZoneFacts): ZoneNoticeContent | nu
     };
   }
   if (
-    facts.phoneRules === 'outdated' &&
-    facts.applyStatus !== 'failed' &&
+    state.phoneRules === 'outdated' &&
+    state.applyStatus !== 'failed' &&
     (phoneZoneId === zoneName || targetZoneId === zoneName)
   ) {
-    return describeOutdatedRules(facts, targetZoneId);
+    return describeOutdatedRules(state, targetZoneId);
   }
-  return facts.isMatching
-    ? describeMatch(facts, targetZoneId)
-    : describeMismatch(facts, targetZoneId);
+  return state.isMatching
+    ? describeMatch(state, targetZoneId)
+    : describeMismatch(state, targetZoneId);
 }

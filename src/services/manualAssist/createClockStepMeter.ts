@@ -11,16 +11,16 @@ export interface ClockStepMeter {
 
 /** Compares the wall clock with the monotonic clock, as Android may not report a small step. */
 export function createClockStepMeter(clock: DeviceClock): ClockStepMeter {
-  const getBootEpochMs = (): number => clock.getWallClockMs() - clock.getMonotonicMs();
-  let baselineMs = getBootEpochMs();
+  const getWallClockAtBootMs = (): number => clock.getWallClockMs() - clock.getMonotonicMs();
+  let baselineMs = getWallClockAtBootMs();
 
   return {
     getStepMs(): number {
-      const stepMs = Math.round(getBootEpochMs() - baselineMs);
+      const stepMs = Math.round(getWallClockAtBootMs() - baselineMs);
       return Math.abs(stepMs) > READING_JITTER_MS ? stepMs : 0;
     },
     resetBaseline(): void {
-      baselineMs = getBootEpochMs();
+      baselineMs = getWallClockAtBootMs();
     },
   };
 }

@@ -139,11 +139,11 @@ export function createManualAssist(dependencies: ManualAssistDependencies): Manu
   }
 
   /** The user may also have opened Settings without the button, or left the screen open for days. */
-  function handleReturn(absenceMs: number): void {
+  function handleReturn(backgroundDurationMs: number): void {
     const hasReferenceTime = referenceClock.getReading().status === 'synced';
     if (isAwaitingReturn) {
       finishAttempt();
-    } else if (!hasReferenceTime || absenceMs > COUNTDOWN_TIMEOUT_MS) {
+    } else if (!hasReferenceTime || backgroundDurationMs > COUNTDOWN_TIMEOUT_MS) {
       startAttempt();
     } else if (stepMeter.getStepMs() !== 0) {
       finishAttempt();

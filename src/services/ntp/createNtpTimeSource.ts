@@ -66,10 +66,18 @@ export function createNtpTimeSource(platform: NtpPlatform): TimeSource {
       onSample: reportProgress,
     });
     // Kisses must not reduce a pool to one trusted address. sntp trusts one address in any case.
-    const askedIps = [...requests.map(({ ip }) => ip), ...(protocol === 'sntp' ? [] : blockedIps)];
+    const queriedIps = [
+      ...requests.map(({ ip }) => ip),
+      ...(protocol === 'sntp' ? [] : blockedIps),
+    ];
     const { wallClockAtBootMs } = context.wallClock.readState();
     const samples = getSamples(requests);
-    const measurement = createConfirmedMeasurement(samples, askedIps, protocol, wallClockAtBootMs);
+    const measurement = createConfirmedMeasurement(
+      samples,
+      queriedIps,
+      protocol,
+      wallClockAtBootMs,
+    );
     if (measurement.ip !== context.server.host) {
       registry.recordGoodIp(context.server, measurement.ip);
     }
@@ -79,10 +87,10 @@ export function createNtpTimeSource(platform: NtpPlatform): TimeSource {
   return { query };
 }
 
-/** Throws a `badReply` error unless enough of `askedIps` support the result. */
+/** Throws a `badReply` error unless enough of `queriedIps` support the result. */
 function createConfirmedMeasurement(
   samples: readonly Sample[],
-  askedIps: readonly string[],
+  queriedIps: readonly string[],
   protocol: Protocol,
   wallClockAtBootMs: number,
 ): TimeMeasurement {
@@ -93,7 +101,7 @@ function createConfirmedMeasurement(
   const measurement = createMeasurement(selection.samples, protocol, wallClockAtBootMs);
 
   // Silence in the other IP family is no evidence: that family may have no connectivity.
-  const familyIps = askedIps.filter((ip) => getIpFamily(ip) === getIpFamily(measurement.ip));
+  const familyIps = queriedIps.filter((ip) => getIpFamily(ip) === getIpFamily(measurement.ip));
   const isUnconfirmed =
     selection.responderCount === 1 &&
     new Set(familyIps).size >= MIN_ADDRESS_COUNT_FOR_CONFIRMATION &&

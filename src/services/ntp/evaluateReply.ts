@@ -42,9 +42,9 @@ const KISS_REASONS = new Map<string, RejectionReason>([
 /** Applies the reply checks of RFC 4330 and RFC 5905, and turns a valid reply into a sample. */
 export function evaluateReply(exchange: Exchange): ReplyOutcome {
   const { ip, packet, sentAtMs, receivedAtMs, clockResolutionMs } = exchange;
-  const headerFault = findHeaderFault(packet);
-  if (headerFault !== null) {
-    return { status: 'rejected', reason: headerFault };
+  const headerError = findHeaderError(packet);
+  if (headerError !== null) {
+    return { status: 'rejected', reason: headerError };
   }
   if (packet.receiveEpochMs === null || packet.transmitEpochMs === null) {
     return { status: 'rejected', reason: 'invalidTimestamps' };
@@ -69,7 +69,7 @@ export function evaluateReply(exchange: Exchange): ReplyOutcome {
   return { status: 'accepted', sample };
 }
 
-function findHeaderFault(packet: NtpPacket): RejectionReason | null {
+function findHeaderError(packet: NtpPacket): RejectionReason | null {
   if (packet.mode !== SERVER_MODE || packet.version === 0) {
     return 'malformed';
   }

@@ -55,7 +55,7 @@ export function createPipSignal({ platform, referenceClock }: PipSignalDependenc
     updatePlayback();
     return () => {
       requests.delete(request);
-      // Deferred, so that the loop plays on when one screen hands over to the next.
+      // Deferred, so that the loop continues if the next screen requests the pips.
       platform.timer.startTimeout(0, updatePlayback);
     };
   }

@@ -78,7 +78,7 @@ function createLogarithmicAxis(minMs: number, maxMs: number): OffsetAxis {
   return { isLogarithmic: true, getPosition: scale, ticks };
 }
 
-/** Always includes zero. It is logarithmic on both sides of zero if a few offsets dwarf the rest. */
+/** Always includes zero. It is logarithmic on both sides of zero above `MAX_LINEAR_RATIO`. */
 export function createOffsetAxis(offsetsMs: number[]): OffsetAxis {
   const minMs = Math.min(0, ...offsetsMs);
   const maxMs = Math.max(0, ...offsetsMs);

@@ -31,12 +31,12 @@ export function createPhoneZoneController(
     );
     const { comparison: previous, displayZone, alert, applyStatus } = store.getState();
     // Without an alert, nothing on the tabs explains why the app and the status bar disagree.
-    const isNewDisagreement =
+    const isNewlyOutdated =
       usesOutdatedRules(comparison, displayZone.name) &&
       !usesOutdatedRules(previous, displayZone.name);
     store.setState({
       comparison,
-      alert: alert ?? (isNewDisagreement ? 'phoneZone' : null),
+      alert: alert ?? (isNewlyOutdated ? 'phoneZone' : null),
       applyStatus: comparison?.targetZoneId === previous?.targetZoneId ? applyStatus : 'idle',
     });
     return comparison;

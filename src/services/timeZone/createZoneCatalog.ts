@@ -22,7 +22,7 @@ import { DATABASE_VERSION, getPopulation, getZone } from './zoneDatabase';
 
 const PRELOAD_BATCH_SIZE = 10;
 
-/** Everyday names that the package lacks, by ISO 3166 code. */
+/** Search terms that `@vvo/tzdb` lacks, by ISO 3166 code. */
 const COUNTRY_ALIASES: Record<string, string[]> = {
   AE: ['UAE'],
   CI: ['Côte d’Ivoire'],
@@ -81,8 +81,9 @@ function createItem(entry: ZoneEntry): CatalogItem {
 }
 
 function addMatchedCity({ entry, keys, mainCities }: CatalogItem, name: string): ZoneEntry {
-  const isExplained = keys.city.includes(name) || normalizeName(entry.country).includes(name);
-  return isExplained
+  const matchesCityOrCountry =
+    keys.city.includes(name) || normalizeName(entry.country).includes(name);
+  return matchesCityOrCountry
     ? entry
     : { ...entry, matchedCity: mainCities.find((city) => normalizeName(city).startsWith(name)) };
 }

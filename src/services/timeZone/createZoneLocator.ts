@@ -56,7 +56,7 @@ export function createZoneLocator(
     reportIssue({ type: permission === 'blocked' ? 'permissionBlocked' : 'permissionDenied' });
   }
 
-  async function adoptZone(fix: LocationFix, zone: string): Promise<void> {
+  async function saveAndApplyZone(fix: LocationFix, zone: string): Promise<void> {
     const previousPhoneZoneId = systemSettings.getTimeZoneId();
     const isNewZone = zone !== settings.getState().tzZone;
     if (isNewZone) {
@@ -79,9 +79,9 @@ export function createZoneLocator(
       likeliestZoneId === zoneIds[0] &&
       zoneIds.includes(chosenZoneId);
     if (isAnswered) {
-      await adoptZone(fix, chosenZoneId);
+      await saveAndApplyZone(fix, chosenZoneId);
     } else if (zoneIds.length === 1) {
-      await adoptZone(fix, zoneIds[0]);
+      await saveAndApplyZone(fix, zoneIds[0]);
     } else {
       reportIssue({ type: 'nearBorder', fix, zoneIds });
     }
@@ -92,13 +92,13 @@ export function createZoneLocator(
       return;
     }
     const requestId = ++activeRequestId;
-    const isCancelled = (): boolean => requestId !== activeRequestId;
+    const isCanceled = (): boolean => requestId !== activeRequestId;
     store.setState({ isLocating: true });
     const [result, { findNearbyZones }] = await Promise.all([
-      requestPosition(platform, isCancelled),
+      requestPosition(platform, isCanceled),
       import('./findNearbyZones'),
     ]);
-    if (isCancelled()) {
+    if (isCanceled()) {
       return;
     }
     store.setState({ isLocating: false });
@@ -148,7 +148,7 @@ export function createZoneLocator(
     const issue = store.getState().locationIssue;
     if (issue?.type === 'nearBorder') {
       await borderAnswer.saveValues({ likeliestZoneId: issue.zoneIds[0], chosenZoneId: zoneId });
-      await adoptZone(issue.fix, zoneId);
+      await saveAndApplyZone(issue.fix, zoneId);
     }
   }
 

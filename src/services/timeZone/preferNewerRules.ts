@@ -14,7 +14,7 @@ export function hasNewerRules(systemSettings: SystemSettings, version: string): 
 
 /**
  * Returns `zone`, whose rules are from the IANA release `version`, or a copy with the phone's
- * offsets if the phone has a later release. An old app must not overrule an updated phone.
+ * offsets if the phone has a later release. Old bundled rules must not override newer ones.
  */
 export function preferNewerRules(
   zone: DisplayZone,

@@ -13,14 +13,14 @@ const SOURCE_TIMEOUTS_MS: Record<LocationSource, number> = {
   network: 10 * SECOND_MS,
 };
 
-/** Tries GPS if it is on, then the network. It starts no request once `isCancelled` returns true. */
+/** Tries GPS if it is on, then the network. It starts no request once `isCanceled` returns true. */
 export async function requestPosition(
   { locationProvider, timer }: Pick<Platform, 'locationProvider' | 'timer'>,
-  isCancelled: () => boolean,
+  isCanceled: () => boolean,
 ): Promise<RequestResult> {
   const sources = await locationProvider.getEnabledSources();
   for (const source of sources) {
-    if (isCancelled()) {
+    if (isCanceled()) {
       break;
     }
     const result = await raceTimeout(

@@ -8,7 +8,7 @@ import { useClockReading } from '@/hooks/useClockReading';
 import { useHasRoot } from '@/hooks/useHasRoot';
 import { isOnTime } from '@/models/ClockReading';
 
-/** Without root, Sync now only measures, so a wrong clock also gets the way to set it. */
+/** Without root, Sync now only measures, so Set manually is added while the clock is wrong. */
 export function ClockButtons(): ReactElement {
   const hasRoot = useHasRoot();
   const reading = useClockReading(MINUTE_MS);

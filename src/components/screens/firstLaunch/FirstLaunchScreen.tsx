@@ -27,7 +27,7 @@ export function FirstLaunchScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const { access, isAskingForNotifications, probeRoot, submitServer, answerNotificationQuestion } =
+  const { access, isNotificationDialogOpen, probeRoot, submitServer, submitNotificationChoice } =
     useFirstLaunch();
 
   // The keyboard shrinks the viewport. With the input at its top, the error and the button fit too.
@@ -62,7 +62,7 @@ export function FirstLaunchScreen(): ReactElement {
           </FadeInView>
         </View>
       </ScrollView>
-      {isAskingForNotifications && (
+      {isNotificationDialogOpen && (
         <ConfirmDialog
           icon="bell-ring-outline"
           title="Allow notifications?"
@@ -73,8 +73,8 @@ export function FirstLaunchScreen(): ReactElement {
           }
           confirmLabel="Allow"
           dismissLabel="Not now"
-          onConfirm={() => answerNotificationQuestion(true)}
-          onDismiss={() => answerNotificationQuestion(false)}
+          onConfirm={() => submitNotificationChoice(true)}
+          onDismiss={() => submitNotificationChoice(false)}
         />
       )}
     </KeyboardAvoidingView>

@@ -42,7 +42,7 @@ interface ZoneSwitchProps {
   onChange(isUtc: boolean): void;
 }
 
-/** Paper's `SegmentedButtons` is lower than the minimum touch target. */
+/** Paper's `SegmentedButtons` is shorter than the minimum touch target. */
 export function ZoneSwitch({ isUtc, onChange }: ZoneSwitchProps): ReactElement {
   const { colors } = useAppTheme();
 

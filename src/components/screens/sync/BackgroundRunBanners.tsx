@@ -38,7 +38,7 @@ export function BackgroundRunBanners(): ReactElement | null {
           ]}
         />
       )}
-      {/* Both settings are on by default, so the user meets them one at a time. */}
+      {/* Both settings are on by default, so their banners are shown one at a time. */}
       {isHibernationEnabled && !isBatteryOptimizationEnabled && (
         <NoticeBanner
           tone="primary"

@@ -12,7 +12,7 @@ interface ThresholdGaugeProps {
   thresholdMs: number;
 }
 
-/** The track spans twice the threshold each way. A larger offset rests at its end. */
+/** The track spans twice the threshold each way. A larger offset is clamped to its end. */
 export function ThresholdGauge({ offsetMs, thresholdMs }: ThresholdGaugeProps): ReactElement {
   const { colors } = useAppTheme();
   const thresholdText = formatExactDuration(thresholdMs);

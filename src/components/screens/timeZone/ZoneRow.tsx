@@ -26,14 +26,14 @@ export function ZoneRow({ entry, epochMs, isSelected, onSelect }: ZoneRowProps):
   const { fontScale } = useWindowDimensions();
   const clock24 = useSetting('clock24');
   const { city, country, matchedCity } = entry;
-  const placeText = matchedCity === undefined ? country : `${country} · ${matchedCity}`;
+  const subtitle = matchedCity === undefined ? country : `${country} · ${matchedCity}`;
   const zone = entry.getZone();
   const timeText = formatAtOffset(epochMs, zone.getOffsetMin(epochMs), getTimePattern(clock24));
   const offsetText = formatZoneOffset(zone, epochMs);
 
   return (
     <TouchTarget
-      aria-label={`${city}, ${placeText}, ${timeText}, ${offsetText}`}
+      aria-label={`${city}, ${subtitle}, ${timeText}, ${offsetText}`}
       aria-selected={isSelected}
       onPress={() => onSelect(entry.zoneId)}
       style={isSelected && { backgroundColor: colors.surfaceVariant }}
@@ -46,7 +46,7 @@ export function ZoneRow({ entry, epochMs, isSelected, onSelect }: ZoneRowProps):
             </Text>
             {isSelected && <Icon source="check-circle" size={18} color={colors.primary} />}
           </View>
-          <SecondaryText variant="bodySmall">{placeText}</SecondaryText>
+          <SecondaryText variant="bodySmall">{subtitle}</SecondaryText>
         </View>
         <View style={styles.time}>
           <Text variant="titleMedium">{timeText}</Text>

@@ -5,21 +5,21 @@ const MAX_LABEL_LENGTH = 63;
 const NON_UNICAST_RANGES = ['unspecified', 'broadcast', 'multicast'];
 
 /** Returns a message for the user, or null if the lower-case `host` can name a server. */
-export function findHostProblem(host: string): string | null {
+export function findHostError(host: string): string | null {
   if (host === '') {
     return 'Enter a host name or IP address.';
   }
   if (host.includes(':')) {
-    return findIpv6Problem(host) ?? findRangeProblem(host);
+    return findIpv6Error(host) ?? findRangeError(host);
   }
   if (/^\d[\d.]*$/.test(host)) {
-    return findIpv4Problem(host) ?? findRangeProblem(host);
+    return findIpv4Error(host) ?? findRangeError(host);
   }
-  return findHostNameProblem(host);
+  return findHostNameError(host);
 }
 
 /** Resolvers read 1.2.3 as 1.2.0.3 and 010 as octal, which would query an unintended address. */
-function findIpv4Problem(host: string): string | null {
+function findIpv4Error(host: string): string | null {
   if (!/^\d+(\.\d+){3}$/.test(host)) {
     return 'An IPv4 address has four numbers, as in 192.168.1.10.';
   }
@@ -33,7 +33,7 @@ function findIpv4Problem(host: string): string | null {
   return null;
 }
 
-function findIpv6Problem(host: string): string | null {
+function findIpv6Error(host: string): string | null {
   if (!/^[0-9a-f]*:/.test(host)) {
     return 'Use only one colon, before the port.';
   }
@@ -41,15 +41,15 @@ function findIpv6Problem(host: string): string | null {
     return 'This is not a complete IPv6 address, such as 2001:db8::1.';
   }
   const embeddedIpv4 = /:([^:%]*\.[^:%]*)/.exec(host)?.[1];
-  return embeddedIpv4 === undefined ? null : findIpv4Problem(embeddedIpv4);
+  return embeddedIpv4 === undefined ? null : findIpv4Error(embeddedIpv4);
 }
 
-function findRangeProblem(ip: string): string | null {
+function findRangeError(ip: string): string | null {
   const isUnicast = !NON_UNICAST_RANGES.includes(ipaddr.process(ip).range());
   return isUnicast ? null : 'This is not the address of a single server.';
 }
 
-function findHostNameProblem(host: string): string | null {
+function findHostNameError(host: string): string | null {
   if (/[^!-~]/.test(host)) {
     return 'Use only the letters a–z. Enter an international name in its xn-- form.';
   }
