@@ -6,7 +6,8 @@ import { ListenerSet } from './ListenerSet';
 
 export class FakeNotifier implements Notifier {
   readonly visibleNotifications = new Map<NotificationKind, NotificationContent>();
-  readonly changeListeners = new ListenerSet();
+  /** Reports each permission prompt. */
+  readonly promptListeners = new ListenerSet();
   permission: PermissionStatus = 'undetermined';
   /** What the simulated user answers to the permission prompt. */
   promptResponse: PermissionStatus = 'granted';
@@ -21,7 +22,7 @@ export class FakeNotifier implements Notifier {
   async requestPermission(): Promise<PermissionStatus> {
     if (this.permission === 'undetermined' || this.permission === 'denied') {
       this.permission = this.promptResponse;
-      this.changeListeners.notifyListeners();
+      this.promptListeners.notifyListeners();
     }
     return this.permission;
   }
@@ -29,13 +30,11 @@ export class FakeNotifier implements Notifier {
   async showNotification(kind: NotificationKind, content: NotificationContent): Promise<void> {
     if (this.permission === 'granted') {
       this.visibleNotifications.set(kind, content);
-      this.changeListeners.notifyListeners();
     }
   }
 
   async dismissNotification(kind: NotificationKind): Promise<void> {
     this.visibleNotifications.delete(kind);
-    this.changeListeners.notifyListeners();
   }
 
   subscribeToTaps(listener: (kind: NotificationKind) => void): Unsubscribe {

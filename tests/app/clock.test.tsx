@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { advanceTime, openTab, pressButton, renderApp } from '@tests/support/renderApp';
 import { createPhoneAt } from '@tests/support/startServices';
-import { pressControl, pressSyncNow } from '@tests/support/userActions';
+import { pressSyncNow, selectMenuItem } from '@tests/support/userActions';
 
 let phone;
 
@@ -96,28 +96,54 @@ test('a sync shows its sample progress', async () => {
   expect(screen.getByText('Sample 2 of 4')).toBeOnTheScreen();
 });
 
-test('a silent server gives a timeout event and a message after the timeout', async () => {
-  phone.udpTransport.configureAllServers({ response: 'silent' });
-  const { repositories } = await renderApp(phone, { server: '192.0.2.99', timeoutMs: 2000 });
+describe('with a silent server, Sync now', () => {
+  async function startSync() {
+    phone.udpTransport.configureAllServers({ response: 'silent' });
+    const services = await renderApp(phone, { server: '192.0.2.99', timeoutMs: 2000 });
+    await pressButton('Sync now');
+    return services;
+  }
 
-  await pressButton('Sync now');
-  await advanceTime(1990);
-  expect(screen.queryByText('Server did not answer in 2 s')).toBeNull();
-  await advanceTime(20);
+  test('shows a message when the timeout expires', async () => {
+    await startSync();
+    await advanceTime(1990);
+    expect(screen.queryByText('Server did not answer in 2 s')).toBeNull();
 
-  expect(screen.getByText('Server did not answer in 2 s')).toBeOnTheScreen();
-  expect(await repositories.syncEvents.getEventPage(10)).toMatchObject([{ result: 'timeout' }]);
+    await advanceTime(20);
+
+    expect(screen.getByText('Server did not answer in 2 s')).toBeOnTheScreen();
+  });
+
+  test('stores a timeout event', async () => {
+    const { repositories } = await startSync();
+
+    await advanceTime(2010);
+
+    expect(await repositories.syncEvents.getEventPage(10)).toMatchObject([{ result: 'timeout' }]);
+  });
 });
 
-test('airplane mode gives a noNetwork result without a request', async () => {
-  phone.networkMonitor.setConnected(false);
-  const { repositories } = await renderApp(phone);
+describe('in airplane mode, Sync now', () => {
+  let syncEvents;
 
-  await pressSyncNow();
+  beforeEach(async () => {
+    phone.networkMonitor.setConnected(false);
+    syncEvents = (await renderApp(phone)).repositories.syncEvents;
+    await pressSyncNow();
+  });
 
-  expect(screen.getByText('No network connection')).toBeOnTheScreen();
-  expect(await repositories.syncEvents.getEventPage(10)).toMatchObject([{ result: 'noNetwork' }]);
-  expect([...phone.dnsResolver.requestedHosts, ...phone.udpTransport.sentDatagrams]).toEqual([]);
+  test('shows a message', () => {
+    expect(screen.getByText('No network connection')).toBeOnTheScreen();
+  });
+
+  test('stores a noNetwork event', async () => {
+    expect(await syncEvents.getEventPage(10)).toMatchObject([{ result: 'noNetwork' }]);
+  });
+
+  test('sends no DNS query and no datagram', () => {
+    expect(phone.dnsResolver.requestedHosts).toEqual([]);
+    expect(phone.udpTransport.sentDatagrams).toEqual([]);
+  });
 });
 
 test.each([
@@ -127,8 +153,7 @@ test.each([
 ])('the menu action "%s" shows "%s"', async (action, expected) => {
   await renderApp(phone);
 
-  await pressButton('More options');
-  await pressControl('menuitem', action);
+  await selectMenuItem(action);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });

@@ -1,34 +1,41 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { createServices } from '@/services/createServices';
-import { advanceTimeTo, createPhoneAhead, openAssistScreen } from '@tests/support/openAssistScreen';
+import { createPhoneAhead } from '@tests/support/createPhoneAhead';
+import { matchMeasuredMs } from '@tests/support/matchMeasuredMs';
+import { advanceTimeTo, openAssistScreen } from '@tests/support/openAssistScreen';
 import { advanceTime, pressButton, renderApp } from '@tests/support/renderApp';
 import { advanceUntilSettled, startServices } from '@tests/support/startServices';
+import { pressControl } from '@tests/support/userActions';
 
 const TARGET_LABEL = 'Enter 14:33, Saturday, 9 January 2027';
 
-/** Matches an epoch time within 5 ms of `utcTime`. */
-function expectTime(utcTime: string) {
-  return expect.closeTo(Date.parse(`2027-01-09T${utcTime}Z`), -1);
+function matchUtcTime(utcTime: string) {
+  return matchMeasuredMs(Date.parse(`2027-01-09T${utcTime}Z`));
 }
 
 describe('the countdown', () => {
-  test('shows the next whole minute and sounds the pips at :55 to :00', async () => {
+  test('shows the next whole minute', async () => {
+    await openAssistScreen(createPhoneAhead());
+
+    expect(screen.getByLabelText(TARGET_LABEL)).toBeOnTheScreen();
+  });
+
+  test('sounds the pips at :55 to :00', async () => {
     const phone = createPhoneAhead();
     phone.pipPlayer.latencyMs = 120;
     await openAssistScreen(phone);
-    expect(screen.getByLabelText(TARGET_LABEL)).toBeOnTheScreen();
 
     await advanceTimeTo('14:33:01');
 
     expect(phone.pipPlayer.getSoundedPips()).toEqual([
-      { onsetTrueTimeMs: expectTime('14:32:55'), durationMs: 100 },
-      { onsetTrueTimeMs: expectTime('14:32:56'), durationMs: 100 },
-      { onsetTrueTimeMs: expectTime('14:32:57'), durationMs: 100 },
-      { onsetTrueTimeMs: expectTime('14:32:58'), durationMs: 100 },
-      { onsetTrueTimeMs: expectTime('14:32:59'), durationMs: 100 },
-      { onsetTrueTimeMs: expectTime('14:33:00'), durationMs: 500 },
+      { onsetTrueTimeMs: matchUtcTime('14:32:55'), durationMs: 100 },
+      { onsetTrueTimeMs: matchUtcTime('14:32:56'), durationMs: 100 },
+      { onsetTrueTimeMs: matchUtcTime('14:32:57'), durationMs: 100 },
+      { onsetTrueTimeMs: matchUtcTime('14:32:58'), durationMs: 100 },
+      { onsetTrueTimeMs: matchUtcTime('14:32:59'), durationMs: 100 },
+      { onsetTrueTimeMs: matchUtcTime('14:33:00'), durationMs: 500 },
     ]);
   });
 
@@ -72,8 +79,7 @@ describe('the steps', () => {
   test('account for the kept seconds once the switch is off', async () => {
     await openAssistScreen(createPhoneAhead());
 
-    fireEvent.press(screen.getByRole('switch', { name: 'Device resets seconds' }));
-    await advanceTime(0);
+    await pressControl('switch', 'Device resets seconds');
 
     expect(screen.getByText('Enter 14:32')).toBeOnTheScreen();
     expect(screen.getByText('Press OK before the countdown ends')).toBeOnTheScreen();

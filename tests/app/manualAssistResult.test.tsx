@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { FakePlatform } from '@dev/fakes/createFakePlatform';
-import { advanceTimeTo, createPhoneAhead, openAssistScreen } from '@tests/support/openAssistScreen';
+import { createPhoneAhead } from '@tests/support/createPhoneAhead';
+import { advanceTimeTo, openAssistScreen } from '@tests/support/openAssistScreen';
 import { advanceTime, pressButton } from '@tests/support/renderApp';
 
 async function returnToApp(phone: FakePlatform) {

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NavigationBar } from 'expo-navigation-bar';
-import { DeviceEventEmitter, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { advanceTime, openTab, pressButton, renderApp } from '@tests/support/renderApp';
 import { createPhoneAt } from '@tests/support/startServices';
-import { typeText } from '@tests/support/userActions';
+import { pressHardwareBack, typeText } from '@tests/support/userActions';
 
 let phone;
 
@@ -15,11 +15,6 @@ beforeEach(() => {
 afterEach(() => {
   jest.restoreAllMocks();
 });
-
-async function pressHardwareBack() {
-  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-  await advanceTime(0);
-}
 
 async function tapOffsetAlert() {
   act(() => phone.notifier.tapNotification('offsetAlert'));

@@ -1,8 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Settings } from '@/models/Settings';
-import { advanceTimeTo, createPhoneAhead } from '@tests/support/openAssistScreen';
+import { createPhoneAhead } from '@tests/support/createPhoneAhead';
+import { advanceTimeTo } from '@tests/support/openAssistScreen';
 import { advanceTime, openTab, pressButton, renderApp } from '@tests/support/renderApp';
+import { pressControl } from '@tests/support/userActions';
 
 /** Returns at 14:32:50 UTC on the Clock tab, 20 s after a sync. */
 async function renderSyncedApp(settings: Partial<Settings> = {}) {
@@ -87,7 +89,7 @@ describe('the full-screen clock', () => {
     await renderSyncedApp({ clock24: false });
     await pressButton('Full-screen clock');
 
-    fireEvent.press(screen.getByRole('radio', { name: 'UTC' }));
+    await pressControl('radio', 'UTC');
 
     expect(screen.getByRole('timer', { name: '2:32 PM' })).toBeOnTheScreen();
     expect(screen.getByText('Reference time · UTC')).toBeOnTheScreen();

@@ -1,9 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { advanceTime, openTab, pressButton, renderApp } from '@tests/support/renderApp';
 import { createPhoneAt } from '@tests/support/startServices';
-import { pressControl, typeText } from '@tests/support/userActions';
+import { pressControl, pressHardwareBack, typeText } from '@tests/support/userActions';
 
 let phone;
 let services;
@@ -111,7 +110,7 @@ test('a failed write is reported and keeps the typed text', async () => {
 test('the Back button closes a dialog', async () => {
   await pressButton(/^Interval/);
 
-  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await pressHardwareBack();
 
   expect(screen.queryByLabelText('Minutes')).toBeNull();
 });

@@ -1,12 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { matchMeasuredMs } from '@tests/support/matchMeasuredMs';
 import { advanceTime, pressButton } from '@tests/support/renderApp';
-import {
-  createCorrectionAt,
-  getRowLabels,
-  renderStats,
-  selectMenuItem,
-} from '@tests/support/statsTab';
+import { createCorrectionAt, getRowLabels, renderStats } from '@tests/support/statsTab';
+import { pressSyncNow, selectMenuItem } from '@tests/support/userActions';
 
 const EMPTY_TITLE = 'No syncs yet — tap Sync now.';
 const TWO_EVENTS = [createCorrectionAt('09:00', 40), createCorrectionAt('10:00', 55)];
@@ -94,14 +91,13 @@ describe('Clear all', () => {
   test('leaves the reference time intact', async () => {
     const { phone, services } = await renderStats([]);
     act(() => phone.clock.stepWallClock(-3000));
-    await pressButton('Sync now');
-    await advanceTime(10_000);
+    await pressSyncNow();
     await selectMenuItem('Clear all');
     await pressButton('Clear all');
 
     expect(services.referenceClock.getReading()).toMatchObject({
       status: 'synced',
-      offsetMs: expect.closeTo(3000, -1),
+      offsetMs: matchMeasuredMs(3000),
     });
   });
 

@@ -166,7 +166,7 @@ describe('in rootless mode', () => {
     expect(phone.systemSettings.visiblePage).toBe('notifications');
   });
 
-  test('the battery banner goes once the user returns with the exemption', async () => {
+  test('the battery banner is removed once the user returns with the exemption', async () => {
     phone.systemSettings.batteryOptimization = true;
     await openSyncTab();
     await pressButton('Open battery settings');

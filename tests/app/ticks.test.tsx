@@ -2,6 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { Children } from 'react';
 import { Text, type TextProps } from 'react-native';
 
+import { navigateToAssistScreen } from '@tests/support/openAssistScreen';
+import { navigateToTimeZoneScreen } from '@tests/support/openTimeZoneScreen';
 import { advanceTime, openTab, pressButton, renderApp } from '@tests/support/renderApp';
 import { createPhoneAt } from '@tests/support/startServices';
 import { pressSyncNow } from '@tests/support/userActions';
@@ -30,17 +32,6 @@ async function getRerenderedTexts(durationMs: number) {
   return elements.map(getText);
 }
 
-async function openCountdown() {
-  await openTab('Sync');
-  await pressButton('Set manually');
-  await advanceTime(3000);
-}
-
-async function openTimeZone() {
-  await openTab('Settings');
-  await pressButton(/^Follow system/);
-}
-
 describe('a tick renders again', () => {
   test('only the dial and the device time on the Clock tab', async () => {
     expect(await getRerenderedTexts(1000)).toEqual([
@@ -53,7 +44,7 @@ describe('a tick renders again', () => {
   });
 
   test('only the count in Manual assist', async () => {
-    await openCountdown();
+    await navigateToAssistScreen();
 
     expect(await getRerenderedTexts(1000)).toEqual(['53', 'seconds to go']);
   });
@@ -69,8 +60,8 @@ describe('a tick renders again', () => {
 test.each([
   ['the Sync tab', () => openTab('Sync')],
   ['the Stats tab', () => openTab('Stats')],
-  ['the time zone screen', openTimeZone],
-  ['Manual assist', openCountdown],
+  ['the time zone screen', navigateToTimeZoneScreen],
+  ['Manual assist', navigateToAssistScreen],
   ['the full-screen clock', () => pressButton('Full-screen clock')],
 ])('%s renders nothing in the background', async (_screenName, openScreen) => {
   await openScreen();
@@ -100,7 +91,7 @@ describe('for a screen reader', () => {
   });
 
   test('the countdown moves in steps of ten seconds', async () => {
-    await openCountdown();
+    await navigateToAssistScreen();
 
     expect(screen.getByLabelText('At most 60 seconds to go')).toHaveTextContent(/^54/);
   });

@@ -21,7 +21,7 @@ describe('the Time zone setting falls back to the system zone, with a banner,', 
     expectFallbackToSystem();
   });
 
-  it('when the permission has gone since the start', async () => {
+  it('when the permission was revoked after the start', async () => {
     const phone = createTravellingPhone();
     await renderPastFirstFrame(phone, { tzMode: 'location' });
     await openTab('Settings');

@@ -38,12 +38,19 @@ beforeEach(() => {
 afterEach(() => testingLibrary.cleanup());
 
 describe('index.ts with an activity', () => {
-  it('registers the component that MainActivity shows, which opens on first launch', async () => {
-    const { advanceTime, componentName, screen } = launchActivity(createNativePhone());
+  it('registers the component that MainActivity shows', async () => {
+    const { advanceTime, componentName } = launchActivity(createNativePhone());
 
     await advanceTime(0);
 
     expect(componentName).toBe('main');
+  });
+
+  it('opens a fresh install on first launch', async () => {
+    const { advanceTime, screen } = launchActivity(createNativePhone());
+
+    await advanceTime(0);
+
     expect(screen.getByText('Rootless mode')).toBeTruthy();
   });
 

@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
-import { matchMeasuredMs } from '@tests/support/startRootedPhone';
+import { matchMeasuredMs } from '@tests/support/matchMeasuredMs';
 
 import { Simulation } from './Simulation';
 

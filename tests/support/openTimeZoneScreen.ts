@@ -10,10 +10,14 @@ export async function renderPastFirstFrame(phone: FakePlatform, settings: Partia
   return services;
 }
 
+export async function navigateToTimeZoneScreen() {
+  await openTab('Settings');
+  await pressButton(/^(Follow system|Auto by location|Chosen zone|Custom offset), /);
+}
+
 /** Starts the whole app on `phone`, and opens the Time zone setting. */
 export async function openTimeZoneScreen(phone: FakePlatform, settings: Partial<Settings> = {}) {
   const services = await renderPastFirstFrame(phone, settings);
-  await openTab('Settings');
-  await pressButton(/^(Follow system|Auto by location|Chosen zone|Custom offset), /);
+  await navigateToTimeZoneScreen();
   return services;
 }

@@ -2,7 +2,8 @@ import type { Settings } from '@/models/Settings';
 import type { SyncTrigger } from '@/services/sync/SyncService';
 import type { FakePlatform } from '@dev/fakes/createFakePlatform';
 
-import { advanceUntilSettled, createPhoneAt, startServices } from './startServices';
+import { createRootedPhone } from './createRootedPhone';
+import { advanceUntilSettled, startServices } from './startServices';
 
 /** Starts a process that handles the background task, and adds shorthands to its services. */
 export async function startSyncProcess(phone: FakePlatform, settings: Partial<Settings> = {}) {
@@ -20,14 +21,7 @@ export async function startSyncProcess(phone: FakePlatform, settings: Partial<Se
 
 /** Starts in root mode, unless `settings` differ, on a phone that grants `su` and is `offsetMs` behind. */
 export function startRootedPhone(offsetMs = 3000, settings: Partial<Settings> = {}) {
-  const phone = createPhoneAt();
-  phone.suLauncher.access = 'granted';
+  const phone = createRootedPhone(offsetMs);
   phone.notifier.permission = 'granted';
-  phone.clock.stepWallClock(-offsetMs);
   return startSyncProcess(phone, { mode: 'root', ...settings });
-}
-
-/** Matches a measured value within 5 ms, since the simulated wall clock has whole milliseconds. */
-export function matchMeasuredMs(expectedMs: number) {
-  return expect.closeTo(expectedMs, -1);
 }

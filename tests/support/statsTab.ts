@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Settings } from '@/models/Settings';
 import type { NewSyncEvent } from '@/models/SyncEvent';
 import { createSampleEvent, storeHistory } from '@dev/sampleHistory';
 
-import { advanceTime, openTab, pressButton, renderApp } from './renderApp';
+import { advanceTime, openTab, renderApp } from './renderApp';
 import { createPhoneAt } from './startServices';
 
 /** Starts the whole app at 2027-01-01T12:00Z with `events` stored, on the Clock tab. */
@@ -41,10 +41,4 @@ export function getRowLabels(): string[] {
     .queryAllByRole('listitem')
     .map((row) => row.props['aria-label'])
     .sort();
-}
-
-export async function selectMenuItem(label: string) {
-  await pressButton('More options');
-  fireEvent.press(screen.getByText(label));
-  await advanceTime(1000);
 }

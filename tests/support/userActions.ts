@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { advanceTime, pressButton } from './renderApp';
 
@@ -13,6 +14,16 @@ export async function pressSyncNow() {
 export async function pressControl(role: 'radio' | 'switch' | 'menuitem', name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(0);
+}
+
+export async function pressHardwareBack() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await advanceTime(0);
+}
+
+export async function selectMenuItem(name: string) {
+  await pressButton('More options');
+  await pressControl('menuitem', name);
 }
 
 export async function typeText(label: string, text: string) {

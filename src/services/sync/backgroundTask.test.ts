@@ -3,7 +3,8 @@ import type { Settings } from '@/models/Settings';
 import type { SyncEvent } from '@/models/SyncEvent';
 import { createServices } from '@/services/createServices';
 import type { FakePlatform } from '@dev/fakes/createFakePlatform';
-import { matchMeasuredMs, startRootedPhone } from '@tests/support/startRootedPhone';
+import { matchMeasuredMs } from '@tests/support/matchMeasuredMs';
+import { startRootedPhone } from '@tests/support/startRootedPhone';
 
 /** Opens the app once and closes it. After that, each task starts a new process with no UI. */
 async function startHeadless(settings: Partial<Settings> = {}) {

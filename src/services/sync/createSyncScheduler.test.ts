@@ -1,10 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
 import type { Settings } from '@/models/Settings';
-import {
-  matchMeasuredMs,
-  startRootedPhone,
-  startSyncProcess,
-} from '@tests/support/startRootedPhone';
+import { matchMeasuredMs } from '@tests/support/matchMeasuredMs';
+import { startRootedPhone, startSyncProcess } from '@tests/support/startRootedPhone';
 import { advanceUntilSettled } from '@tests/support/startServices';
 
 async function openApp(settings: Partial<Settings> = {}) {

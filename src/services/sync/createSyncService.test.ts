@@ -1,9 +1,6 @@
 import { FakeTimeSource } from '@dev/fakeTimeSource';
-import {
-  matchMeasuredMs,
-  startRootedPhone,
-  startSyncProcess,
-} from '@tests/support/startRootedPhone';
+import { matchMeasuredMs } from '@tests/support/matchMeasuredMs';
+import { startRootedPhone, startSyncProcess } from '@tests/support/startRootedPhone';
 import { advanceUntilSettled } from '@tests/support/startServices';
 
 import { createSyncService } from './createSyncService';

@@ -1,8 +1,5 @@
-import {
-  matchMeasuredMs,
-  startRootedPhone,
-  startSyncProcess,
-} from '@tests/support/startRootedPhone';
+import { matchMeasuredMs } from '@tests/support/matchMeasuredMs';
+import { startRootedPhone, startSyncProcess } from '@tests/support/startRootedPhone';
 
 describe('event', () => {
   test.each([

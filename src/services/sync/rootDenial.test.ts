@@ -1,9 +1,6 @@
 import type { FakeRootAccess } from '@dev/fakes/FakeSuLauncher';
-import {
-  matchMeasuredMs,
-  startRootedPhone,
-  startSyncProcess,
-} from '@tests/support/startRootedPhone';
+import { matchMeasuredMs } from '@tests/support/matchMeasuredMs';
+import { startRootedPhone, startSyncProcess } from '@tests/support/startRootedPhone';
 import { advanceUntilSettled } from '@tests/support/startServices';
 
 /** Runs one interval sync on a phone that is 42 s behind, and whose grant has been revoked. */

@@ -6,7 +6,7 @@ import type { FakePlatform } from '@dev/fakes/createFakePlatform';
 import { defineExpoModule } from './defineExpoModule';
 import { defineLocalModules } from './defineLocalModules';
 import { defineNotificationModules } from './defineNotificationModules';
-import { FakeUdpSocketsModule } from '../FakeUdpSocketsModule';
+import { FakeUdpSocketsModule } from './FakeUdpSocketsModule';
 
 function defineReactNativeModules(phone: FakePlatform) {
   const { AppState, NativeModules } = jest.requireActual('react-native');
