@@ -8,7 +8,7 @@ import {
 
 import { encodeReply } from './encodeReply';
 
-export type ServerResponse =
+type ServerResponse =
   'valid' | 'silent' | 'unsynchronized' | 'wrongOrigin' | 'RATE' | 'DENY' | 'RSTR';
 
 /** How a simulated server, and the link to it, treat a request. */

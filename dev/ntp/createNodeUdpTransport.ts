@@ -3,6 +3,7 @@ import type { IpFamily, UdpTransport } from '@/platform/UdpTransport';
 
 import { bindUdpSocket } from './bindUdpSocket';
 
+export const LOOPBACK_ADDRESSES = { ipv4: '127.0.0.1', ipv6: '::1' };
 const WILDCARD_ADDRESSES = { ipv4: '0.0.0.0', ipv6: '::' };
 
 /** Real UDP. `clock` supplies the arrival timestamps. */

@@ -3,7 +3,7 @@ import { createNtpTimeSource } from '@/services/ntp/createNtpTimeSource';
 import { createNodePlatform } from './createNodePlatform';
 import { runQueryCommand, USAGE_EXIT_CODE } from './runQueryCommand';
 
-async function main(): Promise<void> {
+async function printQueryResult(): Promise<void> {
   const timeSource = createNtpTimeSource(createNodePlatform());
   const { exitCode, output } = await runQueryCommand(process.argv.slice(2), timeSource);
   const stream = exitCode === USAGE_EXIT_CODE ? process.stderr : process.stdout;
@@ -11,4 +11,4 @@ async function main(): Promise<void> {
   process.exitCode = exitCode;
 }
 
-void main();
+void printQueryResult();

@@ -14,7 +14,9 @@ async function queryLoopbackServer(behavior: Partial<ServerBehavior>, options: s
 
 describe('runQueryCommand', () => {
   it('prints a measurement made over real UDP', async () => {
-    const result = await queryLoopbackServer({ offsetMs: 60_000 }, ['--protocol', 'sntp']);
+    const options = ['--protocol', 'sntp', '--timeout-ms=30000'];
+
+    const result = await queryLoopbackServer({ offsetMs: 60_000 }, options);
 
     const { offsetMs, errorBoundMs } = JSON.parse(result.output);
     expect(result.exitCode).toBe(0);

@@ -1,7 +1,7 @@
 import type { IpFamily } from '@/platform/UdpTransport';
 import { createNtpTimeSource } from '@/services/ntp/createNtpTimeSource';
 import { createFakePlatform } from '@dev/fakes/createFakePlatform';
-import { createNodeUdpTransport } from '@dev/ntp/createNodeUdpTransport';
+import { createNodeUdpTransport, LOOPBACK_ADDRESSES } from '@dev/ntp/createNodeUdpTransport';
 
 import { type LoopbackNetwork, startLoopbackNetwork } from './startLoopbackNetwork';
 
@@ -22,9 +22,7 @@ afterEach(() => network.close());
 test('the NTP client reaches the embedded pool over real UDP under any host name', async () => {
   const phone = createFakePlatform();
   phone.clock.stepWallClock(-3000);
-  network = await startLoopbackNetwork(
-    createNodeUdpTransport(phone.clock, { ipv4: '127.0.0.1', ipv6: '::1' }),
-  );
+  network = await startLoopbackNetwork(createNodeUdpTransport(phone.clock, LOOPBACK_ADDRESSES));
   const timeSource = createNtpTimeSource({ ...phone, ...network });
 
   const { ip, offsetMs, errorBoundMs } = await timeSource.query('time.test', 'ntp', 30_000);

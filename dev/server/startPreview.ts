@@ -1,5 +1,5 @@
 import { createNodePlatform } from '@dev/ntp/createNodePlatform';
-import { createNodeUdpTransport } from '@dev/ntp/createNodeUdpTransport';
+import { createNodeUdpTransport, LOOPBACK_ADDRESSES } from '@dev/ntp/createNodeUdpTransport';
 import type { RelayNetwork } from '@dev/relay/relayProtocol';
 import { startLoopbackNetwork } from '@dev/relay/startLoopbackNetwork';
 import { startRelay } from '@dev/relay/startRelay';
@@ -14,9 +14,7 @@ async function startNetwork(isLive: boolean): Promise<RelayNetwork> {
     const { dnsResolver } = createNodePlatform();
     return { dnsResolver, udpTransport: createNodeUdpTransport(computerClock) };
   }
-  return startLoopbackNetwork(
-    createNodeUdpTransport(computerClock, { ipv4: '127.0.0.1', ipv6: '::1' }),
-  );
+  return startLoopbackNetwork(createNodeUdpTransport(computerClock, LOOPBACK_ADDRESSES));
 }
 
 async function startPreview(): Promise<void> {

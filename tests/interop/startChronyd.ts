@@ -14,7 +14,7 @@ const PROBE_INTERVAL_MS = 100;
 /** Starts the chronyd on PATH as a server on the loopback `address`. Throws if there is none. */
 export async function startChronyd(address: string, extraDirectives: string[]) {
   execFileSync('chronyd', ['--version']);
-  const port = await findFreePort(address);
+  const port = await findFreeUdpPort(address);
   const runtimeDirectory = mkdtempSync(join(tmpdir(), 'sixpip-chronyd-'));
   // -x: never control the system clock. -U and -u: run as the current user. -L 2: log errors only.
   const options = ['-x', '-d', '-L', '2', '-U', '-u', userInfo().username];
@@ -47,7 +47,7 @@ export async function startChronyd(address: string, extraDirectives: string[]) {
   return { server: formatServerAddress({ host: address, port }), stopDaemon };
 }
 
-async function findFreePort(address: string) {
+async function findFreeUdpPort(address: string) {
   const socket = await bindUdpSocket(address, 0);
   const { port } = socket.address();
   socket.close();
