@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { openTimeZoneScreen, renderPastFirstFrame } from '@tests/support/openTimeZoneScreen';
 import { advanceTime, openTab, pressButton } from '@tests/support/renderApp';
-import { createTravellingPhone, ZONE_CHANGE_DURATION_MS } from '@tests/support/startZoneMonitoring';
+import { createTravelingPhone, ZONE_CHANGE_DURATION_MS } from '@tests/support/startZoneMonitoring';
 import { pressControl, pressSyncNow, typeText } from '@tests/support/userActions';
 
 async function saveOffset(text: string) {
@@ -17,7 +17,7 @@ async function searchZones(query: string) {
 }
 
 test('the clock follows a change of the system zone without a restart', async () => {
-  const phone = createTravellingPhone();
+  const phone = createTravelingPhone();
   phone.systemSettings.setTimeZoneId('Asia/Tokyo');
   await renderPastFirstFrame(phone);
   await pressSyncNow();
@@ -30,7 +30,7 @@ test('the clock follows a change of the system zone without a restart', async ()
 });
 
 test('the Time zone screen shows the database version', async () => {
-  await openTimeZoneScreen(createTravellingPhone());
+  await openTimeZoneScreen(createTravelingPhone());
 
   expect(
     screen.getByLabelText(/^Zone rules, Built-in IANA tz database, 20\d\d[a-z]$/),
@@ -38,7 +38,7 @@ test('the Time zone screen shows the database version', async () => {
 });
 
 test('the Time zone screen shows the phone’s version when that is newer', async () => {
-  const phone = createTravellingPhone();
+  const phone = createTravelingPhone();
   phone.systemSettings.zoneDataVersion = '2099a';
 
   await openTimeZoneScreen(phone);
@@ -47,7 +47,7 @@ test('the Time zone screen shows the phone’s version when that is newer', asyn
 });
 
 test('outdated phone rules are reported beside the right time', async () => {
-  const phone = createTravellingPhone();
+  const phone = createTravelingPhone();
   phone.systemSettings.setTimeZoneId('Asia/Almaty');
   phone.systemSettings.zoneOffsetOverrides.set('Asia/Almaty', 360);
 
@@ -59,7 +59,7 @@ test('outdated phone rules are reported beside the right time', async () => {
 
 describe('the zone picker', () => {
   it('shows the current time of a match', async () => {
-    await openTimeZoneScreen(createTravellingPhone(), { clock24: false });
+    await openTimeZoneScreen(createTravelingPhone(), { clock24: false });
 
     await searchZones('japan');
 
@@ -69,7 +69,7 @@ describe('the zone picker', () => {
   });
 
   it('suggests what to try when nothing matches', async () => {
-    await openTimeZoneScreen(createTravellingPhone());
+    await openTimeZoneScreen(createTravelingPhone());
 
     await searchZones('Atlantis');
 
@@ -77,7 +77,7 @@ describe('the zone picker', () => {
   });
 
   it('changes the time on the Clock tab', async () => {
-    await openTimeZoneScreen(createTravellingPhone());
+    await openTimeZoneScreen(createTravelingPhone());
     await searchZones('nepal');
 
     await pressButton(/^Kathmandu/);
@@ -88,7 +88,7 @@ describe('the zone picker', () => {
   });
 
   it('stays open when the choice cannot be saved', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     await openTimeZoneScreen(phone);
     await searchZones('nepal');
     phone.keyValueStorage.shouldFailWrites = true;
@@ -102,7 +102,7 @@ describe('the zone picker', () => {
 
 describe('a custom offset', () => {
   it('is saved from the text as typed', async () => {
-    const { settings } = await openTimeZoneScreen(createTravellingPhone());
+    const { settings } = await openTimeZoneScreen(createTravelingPhone());
 
     await saveOffset('gmt -3.5');
 
@@ -111,7 +111,7 @@ describe('a custom offset', () => {
   });
 
   it('is rejected between two steps', async () => {
-    const { settings } = await openTimeZoneScreen(createTravellingPhone());
+    const { settings } = await openTimeZoneScreen(createTravelingPhone());
 
     await saveOffset('+5:20');
 
@@ -120,7 +120,7 @@ describe('a custom offset', () => {
   });
 
   it('is applied by root on request', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     await openTimeZoneScreen(phone, { mode: 'root' });
     await saveOffset('5');
 
@@ -132,7 +132,7 @@ describe('a custom offset', () => {
   });
 
   it('says why root cannot apply it', async () => {
-    await openTimeZoneScreen(createTravellingPhone(), { mode: 'root' });
+    await openTimeZoneScreen(createTravelingPhone(), { mode: 'root' });
 
     await saveOffset('5:15');
 

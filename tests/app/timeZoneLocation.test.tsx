@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { SAMPLE_POSITIONS } from '@dev/fakes/FakeLocationProvider';
 import { openTimeZoneScreen, renderPastFirstFrame } from '@tests/support/openTimeZoneScreen';
 import { advanceTime, openTab, pressButton } from '@tests/support/renderApp';
-import { createTravellingPhone, ZONE_CHANGE_DURATION_MS } from '@tests/support/startZoneMonitoring';
+import { createTravelingPhone, ZONE_CHANGE_DURATION_MS } from '@tests/support/startZoneMonitoring';
 import { pressControl } from '@tests/support/userActions';
 
 function expectFallbackToSystem() {
@@ -13,7 +13,7 @@ function expectFallbackToSystem() {
 
 describe('the Time zone setting falls back to the system zone, with a banner,', () => {
   it('when the location permission was denied before the start', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     phone.locationProvider.permission = 'denied';
 
     await openTimeZoneScreen(phone, { tzMode: 'location' });
@@ -22,7 +22,7 @@ describe('the Time zone setting falls back to the system zone, with a banner,', 
   });
 
   it('when the permission was revoked after the start', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     await renderPastFirstFrame(phone, { tzMode: 'location' });
     await openTab('Settings');
     phone.locationProvider.permission = 'denied';
@@ -33,7 +33,7 @@ describe('the Time zone setting falls back to the system zone, with a banner,', 
   });
 
   it('when the user refuses the prompt', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     Object.assign(phone.locationProvider, { permission: 'undetermined', promptResponse: 'denied' });
     await openTimeZoneScreen(phone, { tzMode: 'zone', tzZone: 'Europe/Rome' });
 
@@ -44,7 +44,7 @@ describe('the Time zone setting falls back to the system zone, with a banner,', 
 });
 
 test('a blocked permission links to the app’s system settings', async () => {
-  const phone = createTravellingPhone();
+  const phone = createTravelingPhone();
   phone.locationProvider.permission = 'blocked';
   await renderPastFirstFrame(phone, { tzMode: 'location' });
 
@@ -58,7 +58,7 @@ test.each([
   ['Could not find your location', { position: null }],
   ['Google Play services is missing', { hasPlayServices: false }],
 ])('"%s" links to the picker', async (expectedTitle, location) => {
-  const phone = createTravellingPhone();
+  const phone = createTravelingPhone();
   Object.assign(phone.locationProvider, location);
   await openTimeZoneScreen(phone, { tzMode: 'location' });
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
@@ -69,7 +69,7 @@ test.each([
 });
 
 test('a request in progress is shown', async () => {
-  const phone = createTravellingPhone();
+  const phone = createTravelingPhone();
   phone.locationProvider.unresponsiveSources = ['gps'];
 
   await openTimeZoneScreen(phone, { tzMode: 'location' });
@@ -78,7 +78,7 @@ test('a request in progress is shown', async () => {
 });
 
 test('the border question opens from the Clock tab and takes an answer', async () => {
-  const phone = createTravellingPhone();
+  const phone = createTravelingPhone();
   phone.locationProvider.position = SAMPLE_POSITIONS.Badajoz;
   const { settings } = await renderPastFirstFrame(phone, { tzMode: 'location' });
 
@@ -90,7 +90,7 @@ test('the border question opens from the Clock tab and takes an answer', async (
 
 describe('a traveller without root', () => {
   it('is shown the zone to choose, and the date settings', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     await renderPastFirstFrame(phone, { tzMode: 'location' });
     expect(screen.getByText(/In date settings, choose Tokyo \(UTC\+09:00\)/)).toBeOnTheScreen();
 
@@ -100,7 +100,7 @@ describe('a traveller without root', () => {
   });
 
   it('gets a confirmation after setting the zone', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     await renderPastFirstFrame(phone, { tzMode: 'location' });
 
     await act(async () => phone.systemSettings.setTimeZoneId('Asia/Tokyo'));
@@ -109,7 +109,7 @@ describe('a traveller without root', () => {
   });
 
   it('can dismiss the banner', async () => {
-    await renderPastFirstFrame(createTravellingPhone(), { tzMode: 'location' });
+    await renderPastFirstFrame(createTravelingPhone(), { tzMode: 'location' });
 
     await pressButton('Dismiss');
 
@@ -121,7 +121,7 @@ describe('a traveller with root', () => {
   const SETTINGS = { mode: 'root', tzMode: 'location' } as const;
 
   it('is told that the zone was set, with a link to the picker', async () => {
-    await renderPastFirstFrame(createTravellingPhone(), SETTINGS);
+    await renderPastFirstFrame(createTravelingPhone(), SETTINGS);
 
     await advanceTime(ZONE_CHANGE_DURATION_MS);
 
@@ -130,7 +130,7 @@ describe('a traveller with root', () => {
   });
 
   it('is told about an equivalent zone', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     phone.locationProvider.position = SAMPLE_POSITIONS.Kyiv;
     phone.systemSettings.zoneOffsetOverrides.set('Europe/Kyiv', null);
     await renderPastFirstFrame(phone, SETTINGS);
@@ -141,7 +141,7 @@ describe('a traveller with root', () => {
   });
 
   it('is told when the zone was not set', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     phone.suLauncher.programs.alarmBehavior = 'ignored';
     await renderPastFirstFrame(phone, SETTINGS);
 
@@ -151,7 +151,7 @@ describe('a traveller with root', () => {
   });
 
   it('can turn off the automatic time zone', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     phone.systemSettings.autoTimeZone = true;
     await openTimeZoneScreen(phone, SETTINGS);
 

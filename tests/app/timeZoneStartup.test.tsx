@@ -2,7 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { advanceUntilSettled, startServices } from '@tests/support/startServices';
-import { createTravellingPhone } from '@tests/support/startZoneMonitoring';
+import { createTravelingPhone } from '@tests/support/startZoneMonitoring';
 
 const loadedPackages: string[] = [];
 
@@ -16,7 +16,7 @@ jest.mock('@photostructure/tz-lookup', () => mockRecordLoad('@photostructure/tz-
 jest.mock('@vvo/tzdb', () => mockRecordLoad('@vvo/tzdb'));
 
 test('a background sync loads no zone data', async () => {
-  const services = await startServices(createTravellingPhone(), {
+  const services = await startServices(createTravelingPhone(), {
     mode: 'root',
     tzMode: 'location',
     tzZone: 'Asia/Tokyo',
@@ -34,7 +34,7 @@ test.each([
   [{ tzMode: 'zone', tzZone: 'Asia/Kathmandu' }, '05:45:00'],
   [{ tzMode: 'offset', tzOffsetMin: -195 }, '20:45:00'],
 ] as const)('the first frame of %j shows %s without zone data', async (settings, expectedTime) => {
-  render(<App services={await startServices(createTravellingPhone(), settings)} />);
+  render(<App services={await startServices(createTravelingPhone(), settings)} />);
   await act(async () => {});
 
   expect(screen.getByTestId('reference-time')).toHaveTextContent(expectedTime);
@@ -42,7 +42,7 @@ test.each([
 });
 
 test('monitoring the system zone loads only the rules', async () => {
-  const { timeZone } = await startServices(createTravellingPhone());
+  const { timeZone } = await startServices(createTravelingPhone());
 
   timeZone.startMonitoring();
   // Isolation leaves the packages unloaded for the other tests.

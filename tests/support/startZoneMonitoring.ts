@@ -7,7 +7,7 @@ import { createPhoneAt, startServices } from './startServices';
 export const ZONE_CHANGE_DURATION_MS = 5000;
 
 /** The phone is set to Europe/Berlin, is located in Tokyo, and grants location and `su`. */
-export function createTravellingPhone() {
+export function createTravelingPhone() {
   const phone = createPhoneAt();
   phone.systemSettings.setTimeZoneId('Europe/Berlin');
   phone.locationProvider.permission = 'granted';

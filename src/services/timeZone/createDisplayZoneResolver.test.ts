@@ -1,6 +1,6 @@
 import { startServices } from '@tests/support/startServices';
 import {
-  createTravellingPhone,
+  createTravelingPhone,
   leaveAndReturn,
   startZoneMonitoring,
 } from '@tests/support/startZoneMonitoring';
@@ -29,7 +29,7 @@ describe.each(['system', 'zone'] as const)('the display zone in the %s mode', (t
   it.each(RECENTLY_CHANGED_ZONES)(
     'puts %s at %i and %i minutes, whatever the phone says',
     async (zoneId, expectedWinterMin, expectedSummerMin) => {
-      const phone = createTravellingPhone();
+      const phone = createTravelingPhone();
       phone.systemSettings.zoneOffsetOverrides.set(zoneId, 555);
       phone.systemSettings.setTimeZoneId(zoneId);
 
@@ -51,7 +51,7 @@ describe('the display zone', () => {
     ['2027-10-31T01:00:00.000Z', 60, 'CET'],
     ['2050-07-01T00:00:00.000Z', 120, 'CEST'],
   ])('at %s is %i minutes east, %s', async (isoTime, expectedMin, expectedAbbreviation) => {
-    const { timeZone } = await startZoneMonitoring(createTravellingPhone());
+    const { timeZone } = await startZoneMonitoring(createTravelingPhone());
     const { displayZone } = timeZone.getState();
 
     expect(displayZone.getOffsetMin(Date.parse(isoTime))).toBe(expectedMin);
@@ -59,7 +59,7 @@ describe('the display zone', () => {
   });
 
   it('uses the offset where a zone has no abbreviation', async () => {
-    const { timeZone } = await startZoneMonitoring(createTravellingPhone(), {
+    const { timeZone } = await startZoneMonitoring(createTravelingPhone(), {
       tzMode: 'zone',
       tzZone: 'Asia/Kathmandu',
     });
@@ -68,7 +68,7 @@ describe('the display zone', () => {
   });
 
   it('uses the phone’s offset for a system zone that the database lacks', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     phone.systemSettings.zoneOffsetOverrides.set('Asia/Future_City', 465);
     phone.systemSettings.setTimeZoneId('Asia/Future_City');
 
@@ -78,7 +78,7 @@ describe('the display zone', () => {
   });
 
   it('stays the same object while the zone is unchanged', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     const { timeZone } = await startZoneMonitoring(phone);
     const { displayZone } = timeZone.getState();
 
@@ -90,7 +90,7 @@ describe('the display zone', () => {
 
 describe('the display zone before monitoring starts', () => {
   it('has the phone’s offset on a new install', async () => {
-    const { timeZone } = await startServices(createTravellingPhone());
+    const { timeZone } = await startServices(createTravelingPhone());
 
     expect(timeZone.getState().displayZone.getOffsetMin(WINTER_MS)).toBe(60);
   });
@@ -103,7 +103,7 @@ describe('the display zone before monitoring starts', () => {
   ] as const)(
     'is right half a year after the last use of %j',
     async (settings, expectedMin, expectedAbbreviation) => {
-      const phone = createTravellingPhone();
+      const phone = createTravelingPhone();
       phone.systemSettings.zoneOffsetOverrides.set('America/Ciudad_Juarez', null);
       await startZoneMonitoring(phone, settings);
 
@@ -115,7 +115,7 @@ describe('the display zone before monitoring starts', () => {
   );
 
   it('ignores the cached rules of a previous system zone', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     (await startZoneMonitoring(phone)).stopMonitoring();
     phone.systemSettings.setTimeZoneId('Asia/Tokyo');
 
@@ -125,7 +125,7 @@ describe('the display zone before monitoring starts', () => {
   });
 
   it('follows a system zone change in a process that has no UI yet', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     const { timeZone } = await startServices(phone);
 
     phone.systemSettings.setTimeZoneId('Asia/Tokyo');

@@ -1,7 +1,7 @@
 import type { FakePlatform } from '@dev/fakes/createFakePlatform';
 import { advanceUntilSettled } from '@tests/support/startServices';
 import {
-  createTravellingPhone,
+  createTravelingPhone,
   leaveAndReturn,
   startZoneMonitoring,
   waitForZoneChange,
@@ -16,7 +16,7 @@ async function chooseZone(phone: FakePlatform, tzZone: string, mode: 'root' | 'r
 
 describe('in root mode', () => {
   it('sets the phone to the chosen zone', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
 
     const timeZone = await chooseZone(phone, 'Asia/Kathmandu');
 
@@ -25,7 +25,7 @@ describe('in root mode', () => {
   });
 
   it('reports a command that changed nothing', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     phone.suLauncher.programs.alarmBehavior = 'ignored';
 
     const timeZone = await chooseZone(phone, 'Asia/Tokyo');
@@ -39,7 +39,7 @@ describe('in root mode', () => {
     ['America/Coyhaique', 'America/Punta_Arenas'],
     ['America/Ciudad_Juarez', 'America/Denver'],
   ])('sets a phone that lacks %s to %s', async (zoneId, expectedZoneId) => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     phone.systemSettings.zoneOffsetOverrides.set(zoneId, null);
 
     await chooseZone(phone, zoneId);
@@ -48,7 +48,7 @@ describe('in root mode', () => {
   });
 
   it('avoids every zone whose rules on the phone are out of date', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     phone.systemSettings.zoneOffsetOverrides.set('Asia/Almaty', 360).set('Asia/Qyzylorda', 360);
 
     await chooseZone(phone, 'Asia/Almaty');
@@ -57,7 +57,7 @@ describe('in root mode', () => {
   });
 
   it('ends in the later of two quick choices', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     const { settings } = await startZoneMonitoring(phone, { mode: 'root' });
 
     await settings.saveValues({ tzMode: 'zone', tzZone: 'Asia/Tokyo' });
@@ -71,7 +71,7 @@ describe('in root mode', () => {
   it.each(['granted', 'denied'] as const)(
     'calls su once for a located zone when it is %s',
     async (access) => {
-      const phone = createTravellingPhone();
+      const phone = createTravelingPhone();
       phone.suLauncher.access = access;
       await startZoneMonitoring(phone, { mode: 'root', tzMode: 'location' });
 
@@ -82,7 +82,7 @@ describe('in root mode', () => {
   );
 
   it('does not apply a custom offset without a request', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     const { settings } = await startZoneMonitoring(phone, { mode: 'root' });
 
     await settings.saveValues({ tzMode: 'offset', tzOffsetMin: 300 });
@@ -96,7 +96,7 @@ describe('in root mode', () => {
     [-720, 'Etc/GMT+12'],
     [345, 'Asia/Kathmandu'],
   ])('applies the offset %i on request as %s', async (tzOffsetMin, expectedZoneId) => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     const { timeZone } = await startZoneMonitoring(phone, {
       mode: 'root',
       tzMode: 'offset',
@@ -109,7 +109,7 @@ describe('in root mode', () => {
   });
 
   it('has no target for +03:30 where the phone gives Tehran summer time', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     jest
       .spyOn(phone.systemSettings, 'getZoneOffsetMin')
       .mockImplementation((_zoneId, epochMs) =>
@@ -128,7 +128,7 @@ describe('in root mode', () => {
 
 describe('in rootless mode', () => {
   it('never calls su', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
 
     await chooseZone(phone, 'Asia/Tokyo', 'rootless');
 
@@ -140,7 +140,7 @@ describe('in rootless mode', () => {
     ['Africa/Lagos', false],
     ['Asia/Tokyo', false],
   ])('reports whether Europe/Berlin matches %s all year: %s', async (zoneId, isMatching) => {
-    const timeZone = await chooseZone(createTravellingPhone(), zoneId, 'rootless');
+    const timeZone = await chooseZone(createTravelingPhone(), zoneId, 'rootless');
 
     expect(timeZone.getState().comparison?.isMatching).toBe(isMatching);
   });

@@ -1,7 +1,7 @@
 import { SAMPLE_POSITIONS } from '@dev/fakes/FakeLocationProvider';
 import { advanceUntilSettled } from '@tests/support/startServices';
 import {
-  createTravellingPhone,
+  createTravelingPhone,
   leaveAndReturn,
   startZoneMonitoring,
 } from '@tests/support/startZoneMonitoring';
@@ -9,7 +9,7 @@ import {
 const ELVAS_IN_PORTUGAL = { lat: 38.881, lon: -7.163 };
 
 async function startNearBorder() {
-  const phone = createTravellingPhone();
+  const phone = createTravelingPhone();
   phone.locationProvider.position = SAMPLE_POSITIONS.Badajoz;
   return { phone, ...(await startZoneMonitoring(phone, { mode: 'root', tzMode: 'location' })) };
 }

@@ -1,13 +1,13 @@
 import { SAMPLE_POSITIONS } from '@dev/fakes/FakeLocationProvider';
 import {
-  createTravellingPhone,
+  createTravelingPhone,
   leaveAndReturn,
   startZoneMonitoring,
 } from '@tests/support/startZoneMonitoring';
 
 describe('following the location', () => {
   it('shows the located zone once the user grants the permission', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     phone.locationProvider.permission = 'undetermined';
     const { timeZone } = await startZoneMonitoring(phone);
 
@@ -20,7 +20,7 @@ describe('following the location', () => {
     ['root', 'root'],
     ['rootless', 'user'],
   ] as const)('in %s mode stores the resolution as applied by %s', async (mode, appliedBy) => {
-    const { repositories } = await startZoneMonitoring(createTravellingPhone(), {
+    const { repositories } = await startZoneMonitoring(createTravelingPhone(), {
       mode,
       tzMode: 'location',
     });
@@ -36,7 +36,7 @@ describe('following the location', () => {
   });
 
   it('announces a new zone on return to the app', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     const { timeZone } = await startZoneMonitoring(phone, {
       tzMode: 'location',
       tzZone: 'Asia/Tokyo',
@@ -52,7 +52,7 @@ describe('following the location', () => {
   });
 
   it('announces nothing when the zone is unchanged', async () => {
-    const { timeZone } = await startZoneMonitoring(createTravellingPhone(), {
+    const { timeZone } = await startZoneMonitoring(createTravelingPhone(), {
       tzMode: 'location',
       tzZone: 'Asia/Tokyo',
     });
@@ -61,7 +61,7 @@ describe('following the location', () => {
   });
 
   it('keeps the last located zone when there is no fix', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     const { timeZone } = await startZoneMonitoring(phone, { tzMode: 'location' });
     phone.locationProvider.position = null;
 
@@ -74,7 +74,7 @@ describe('following the location', () => {
   });
 
   it('does not repeat a dismissed alert for the same issue', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     phone.locationProvider.enabledSources = [];
     const { timeZone } = await startZoneMonitoring(phone, { tzMode: 'location' });
     timeZone.dismissAlert();
@@ -85,7 +85,7 @@ describe('following the location', () => {
   });
 
   it('requests no fix in another mode', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     await startZoneMonitoring(phone);
 
     await leaveAndReturn(phone);
@@ -94,7 +94,7 @@ describe('following the location', () => {
   });
 
   it('starts no request after the app has left the foreground', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     phone.locationProvider.unresponsiveSources = ['gps'];
     await startZoneMonitoring(phone, { tzMode: 'location' });
 
@@ -105,7 +105,7 @@ describe('following the location', () => {
   });
 
   it('keeps a zone that the user chooses during a request', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     phone.locationProvider.unresponsiveSources = ['gps'];
     const { settings, timeZone } = await startZoneMonitoring(phone, { tzMode: 'location' });
 
@@ -119,7 +119,7 @@ describe('following the location', () => {
   });
 
   it('reports a resolution that could not be stored', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     phone.database.shouldFailWrites = true;
 
     const { timeZone } = await startZoneMonitoring(phone, { tzMode: 'location' });
@@ -132,7 +132,7 @@ describe('the location permission', () => {
   it.each(['denied', 'blocked', 'undetermined'] as const)(
     'falls back to the system zone at start, without a prompt, when it is %s',
     async (permission) => {
-      const phone = createTravellingPhone();
+      const phone = createTravelingPhone();
       phone.locationProvider.permission = permission;
 
       const { settings } = await startZoneMonitoring(phone, { tzMode: 'location' });
@@ -143,7 +143,7 @@ describe('the location permission', () => {
   );
 
   it('resumes the location mode once it is granted in the system settings', async () => {
-    const phone = createTravellingPhone();
+    const phone = createTravelingPhone();
     phone.locationProvider.permission = 'blocked';
     const { settings } = await startZoneMonitoring(phone, { tzMode: 'location' });
     phone.locationProvider.permission = 'granted';

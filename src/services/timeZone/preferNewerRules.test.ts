@@ -1,11 +1,11 @@
 import { startServices } from '@tests/support/startServices';
-import { createTravellingPhone, startZoneMonitoring } from '@tests/support/startZoneMonitoring';
+import { createTravelingPhone, startZoneMonitoring } from '@tests/support/startZoneMonitoring';
 
 const EPOCH_MS = Date.parse('2027-01-01T00:00:00Z');
 
 /** The phone has a future release in which Tokyo has moved to UTC+10:00. */
 async function startUpdatedPhone() {
-  const phone = createTravellingPhone();
+  const phone = createTravelingPhone();
   phone.systemSettings.zoneDataVersion = '2099a';
   phone.systemSettings.zoneOffsetOverrides.set('Asia/Tokyo', 600);
   return { phone, ...(await startZoneMonitoring(phone, { mode: 'root', tzMode: 'location' })) };
