@@ -41,6 +41,11 @@ defineScreenshots([
     },
   },
   {
+    name: 'clock-root-denied',
+    scenario: 'sync-root-revoked',
+    runSteps: (page) => pressButton(page, 'Not now'),
+  },
+  {
     name: 'clock-timeout',
     scenario: 'clock-server-silent',
     async runSteps(page) {

@@ -105,6 +105,15 @@ defineScreenshots([
     },
   },
   {
+    name: 'manual-assist-unchanged',
+    scenario: 'manual-assist',
+    async runSteps(page) {
+      await openDateSettings(page);
+      await page.evaluate(() => window.preview.phone.systemSettings.closePage());
+      await page.getByText('The clock was not changed').waitFor();
+    },
+  },
+  {
     name: 'manual-assist-check-failed',
     scenario: 'manual-assist',
     async runSteps(page) {

@@ -55,6 +55,15 @@ defineScreenshots([
     runSteps: openTimeZone,
   },
   {
+    name: 'time-zone-write-failed',
+    scenario: 'time-zone-border',
+    async runSteps(page) {
+      await openTimeZone(page);
+      await page.evaluate(() => (window.preview.phone.keyValueStorage.shouldFailWrites = true));
+      await pressButton(page, /Lisbon/);
+    },
+  },
+  {
     name: 'time-zone-root-failed',
     scenario: 'time-zone-root-failed',
     async runSteps(page) {

@@ -87,6 +87,15 @@ test('a tap on the offset syncs', async () => {
   expect(screen.getByText('On time')).toBeOnTheScreen();
 });
 
+test('the device time includes its date when that is wrong', async () => {
+  phone.clock.setWallClock(0);
+  await renderApp(phone);
+
+  await pressSyncNow();
+
+  expect(screen.getByText('1 Jan 1970')).toBeOnTheScreen();
+});
+
 test('a sync shows its sample progress', async () => {
   await renderApp(phone);
 

@@ -47,6 +47,16 @@ describe('in root mode, 3 s behind', () => {
     expect(screen.getByText('Precision ±9 ms')).toBeOnTheScreen();
   });
 
+  test('a clock that is still 900 ms off is not called set', async () => {
+    phone.clock.stepWallClock(2100);
+    await openSyncTab({ mode: 'root' });
+
+    await pressButton('Check only');
+    await advanceTime(1000);
+
+    expect(screen.getByText('900 ms behind')).toBeOnTheScreen();
+  });
+
   test('a shell that changes nothing shows an error', async () => {
     phone.suLauncher.programs.alarmBehavior = 'ignored';
     phone.suLauncher.programs.dateBehavior = 'ignored';

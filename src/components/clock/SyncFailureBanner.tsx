@@ -2,24 +2,20 @@ import type { ReactElement } from 'react';
 
 import { NoticeBanner } from '@/components/layouts/NoticeBanner';
 import { getEventStatus } from '@/constants/syncResults';
-import { useHasRoot } from '@/hooks/useHasRoot';
 import { useSetting } from '@/hooks/useSetting';
 import { useSync } from '@/hooks/useSync';
 
-/** Shows the last failure until the next sync, or until the user removes its cause. */
+/** Shows the last failure until the next sync, or until the user changes the server. */
 export function SyncFailureBanner(): ReactElement | null {
   const { isSyncing, lastOutcome, runSync } = useSync();
-  const mode = useSetting('mode');
   const server = useSetting('server');
-  const hasRoot = useHasRoot();
 
   if (isSyncing || !lastOutcome?.failure) {
     return null;
   }
   const { event, failure } = lastOutcome;
-  const isDenial = event.result === 'denied';
-  const isCausePresent = isDenial ? mode === 'root' && !hasRoot : event.server === server;
-  if (!isCausePresent) {
+  // `RootUnavailableBanner` shows a denial, with the actions that it needs.
+  if (event.result === 'denied' || event.server !== server) {
     return null;
   }
   return (
@@ -28,7 +24,7 @@ export function SyncFailureBanner(): ReactElement | null {
       icon={getEventStatus(event).icon}
       title={failure.message}
       body={failure.advice}
-      actions={isDenial ? [] : [{ label: 'Try again', onPress: () => runSync('syncNow') }]}
+      actions={[{ label: 'Try again', onPress: () => runSync('syncNow') }]}
     />
   );
 }

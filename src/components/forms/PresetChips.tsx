@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from 'react-native-paper';
 
 import { RADIUS } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+const MIN_CHIP_WIDTH = 50;
 
 export interface Preset {
   label: string;
@@ -20,6 +22,7 @@ interface PresetChipsProps {
 
 export function PresetChips({ presets, selectedText, onSelect }: PresetChipsProps): ReactElement {
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const { haptics } = useServices();
   const selectedStyle = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
 
@@ -36,7 +39,11 @@ export function PresetChips({ presets, selectedText, onSelect }: PresetChipsProp
             haptics.playEffect('tap');
             onSelect(text);
           }}
-          style={[styles.chip, text === selectedText && selectedStyle]}
+          style={[
+            styles.chip,
+            { flexBasis: MIN_CHIP_WIDTH * fontScale },
+            text === selectedText && selectedStyle,
+          ]}
           textStyle={[styles.label, { color: colors.onSurface }]}
         >
           {label}
@@ -48,13 +55,13 @@ export function PresetChips({ presets, selectedText, onSelect }: PresetChipsProp
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  chip: { borderRadius: RADIUS },
-  // With the chip's border and padding, these make a 48 by 48 touch target.
+  chip: { flexGrow: 1, borderRadius: RADIUS },
+  // With the chip's border, the vertical margin makes a touch target of 48.
   label: {
+    flexGrow: 1,
     marginVertical: 13,
-    marginLeft: 6,
-    marginRight: 6,
-    minWidth: 34,
+    marginLeft: 2,
+    marginRight: 2,
     fontSize: 13,
     textAlign: 'center',
   },

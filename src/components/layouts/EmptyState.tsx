@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import type { IconName } from '@/constants/icons';
@@ -28,7 +28,7 @@ export function EmptyState({ icon, tone, title, body, children }: EmptyStateProp
           {title}
         </Text>
         <SecondaryText style={styles.body}>{body}</SecondaryText>
-        {children}
+        {children ? <View style={styles.action}>{children}</View> : null}
       </FadeInView>
     </ScrollView>
   );
@@ -39,4 +39,5 @@ const styles = StyleSheet.create({
   content: { alignItems: 'center', gap: GUTTER },
   title: { textAlign: 'center', fontSize: 20 },
   body: { textAlign: 'center', maxWidth: 290, fontSize: 15, marginTop: -6 },
+  action: { minWidth: 200 },
 });

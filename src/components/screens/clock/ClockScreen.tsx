@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { PipsToggle } from '@/components/clock/PipsToggle';
+import { RootUnavailableBanner } from '@/components/clock/RootUnavailableBanner';
 import { SyncFailureBanner } from '@/components/clock/SyncFailureBanner';
 import { AppHeader } from '@/components/navigation/AppHeader';
 import { HeaderAction } from '@/components/navigation/HeaderAction';
@@ -50,6 +51,7 @@ export function ClockScreen(): ReactElement {
       <ClockLayout>
         <OffsetCard />
         <SyncFailureBanner />
+        <RootUnavailableBanner />
         <TimeZoneBanner />
         <ReadingTiles />
         <ServerCard serverInfo={serverInfo} onPress={openDetails} />

@@ -3,10 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { TickingText } from '@/components/clock/TickingText';
+import { SecondaryText } from '@/components/layouts/SecondaryText';
 import { SectionLabel } from '@/components/layouts/SectionLabel';
 import { SurfaceCard } from '@/components/layouts/SurfaceCard';
 import { GAP } from '@/constants/theme';
-import { MINUTE_MS, SECOND_MS } from '@/constants/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { useClockReading } from '@/hooks/useClockReading';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { formatDuration, NO_VALUE } from '@/utils/formatDuration';
@@ -41,11 +42,17 @@ function DeviceTimeDigits(): ReactElement {
 
 export function ReadingTiles(): ReactElement {
   const reading = useClockReading(MINUTE_MS);
+  const { formatInZone } = useTimeFormat();
+  // From half a day on, the time alone suggests the wrong offset.
+  const isDateNeeded = Math.abs(reading.referenceEpochMs - reading.deviceEpochMs) >= DAY_MS / 2;
 
   return (
     <View style={styles.row}>
       <Tile label="Device time">
         <DeviceTimeDigits />
+        {isDateNeeded && (
+          <SecondaryText>{formatInZone(reading.deviceEpochMs, 'd MMM yyyy')}</SecondaryText>
+        )}
       </Tile>
       <Tile label="Round trip">
         <Text variant="headlineSmall">

@@ -24,7 +24,12 @@ export function ServerCard({ serverInfo, onPress }: ServerCardProps): ReactEleme
       <TouchTarget accessibilityHint="Opens server details" onPress={onPress}>
         <View style={styles.row}>
           <Icon source="server-network" size={22} color={colors.primary} />
-          <Text variant="titleMedium" style={styles.server}>
+          <Text
+            variant="titleMedium"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={styles.server}
+          >
             {server}
           </Text>
           {serverInfo && (

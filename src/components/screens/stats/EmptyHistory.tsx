@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { SyncNowButton } from '@/components/clock/SyncNowButton';
 import { EmptyState } from '@/components/layouts/EmptyState';
@@ -11,13 +10,7 @@ export function EmptyHistory(): ReactElement {
       title="No syncs yet — tap Sync now."
       body="Each sync adds a point here, so you can see how your clock drifts."
     >
-      <View style={styles.action}>
-        <SyncNowButton />
-      </View>
+      <SyncNowButton />
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { minWidth: 200 },
-});

@@ -15,6 +15,9 @@ import { useSetting } from '@/hooks/useSetting';
 import { type ClockReading, isOnTime } from '@/models/ClockReading';
 import { describeOffset, formatDuration } from '@/utils/formatDuration';
 
+/** A root sync leaves a smaller offset than this, so a clock that is further off is not set. */
+const MAX_SET_OFFSET_MS = 50;
+
 interface ClockSummary {
   headline: string;
   icon: IconName;
@@ -32,7 +35,8 @@ function summarizeClock(reading: ClockReading, hasRoot: boolean): ClockSummary {
       needsAttention: true,
     };
   }
-  if (!isOnTime(reading)) {
+  const isRight = hasRoot ? Math.abs(reading.offsetMs) < MAX_SET_OFFSET_MS : isOnTime(reading);
+  if (!isRight) {
     return {
       headline: describeOffset(reading.offsetMs, 0),
       icon: 'clock-alert-outline',

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { RootUnavailableBanner } from '@/components/clock/RootUnavailableBanner';
 import { SyncNowButton } from '@/components/clock/SyncNowButton';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { ButtonRow } from '@/components/forms/ButtonRow';
@@ -18,7 +19,6 @@ import { LastResultCard } from './LastResultCard';
 import { ModeSummary } from './ModeSummary';
 import { NextRunRow } from './NextRunRow';
 import { RootlessButtons } from './RootlessButtons';
-import { RootUnavailableBanner } from './RootUnavailableBanner';
 
 function RootButtons(): ReactElement {
   const { activeTrigger, runSync } = useSync();

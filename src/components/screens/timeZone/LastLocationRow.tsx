@@ -30,7 +30,7 @@ export function LastLocationRow(): ReactElement {
           ? `${formatZoneName(record.zone)} time, by ${SOURCE_NAMES[record.source]}`
           : undefined
       }
-      value={record ? formatAge(referenceEpochMs - record.at) : 'Never'}
+      value={record ? formatAge(referenceEpochMs - record.at) : 'Not yet'}
     />
   );
 }

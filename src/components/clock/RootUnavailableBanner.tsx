@@ -5,10 +5,12 @@ import { ROOT_PROBE_MESSAGE, ROOT_UNAVAILABLE_MESSAGES } from '@/constants/rootA
 import { useSnackbar } from '@/contexts/SnackbarContext';
 import { useRootAccess } from '@/hooks/useRootAccess';
 import { useSaveSettings } from '@/hooks/useSaveSettings';
+import { useSetting } from '@/hooks/useSetting';
 import { isRootRefused } from '@/services/root/isRootRefused';
 
 export function RootUnavailableBanner(): ReactElement | null {
   const { access, isProbing, probeRoot } = useRootAccess();
+  const mode = useSetting('mode');
   const saveSettings = useSaveSettings();
   const showSnackbar = useSnackbar();
 
@@ -22,7 +24,7 @@ export function RootUnavailableBanner(): ReactElement | null {
   if (isProbing) {
     return <NoticeBanner tone="primary" icon="shield-search" {...ROOT_PROBE_MESSAGE} />;
   }
-  if (!isRootRefused(access)) {
+  if (mode !== 'root' || !isRootRefused(access)) {
     return null;
   }
   return (
