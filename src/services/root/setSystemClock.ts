@@ -3,6 +3,7 @@ import type { DeviceClock } from '@/platform/DeviceClock';
 import type { SuSession } from '@/platform/SuLauncher';
 import type { Timer } from '@/platform/Timer';
 import { formatAtOffset } from '@/utils/formatTime';
+import { roundToMultiple } from '@/utils/roundToMultiple';
 import { waitForDelay } from '@/utils/waitForDelay';
 
 import { runShellCommand } from './runShellCommand';
@@ -41,10 +42,6 @@ interface Attempt {
   hasClockStepped: boolean;
   /** From sending the command to its effect. Null if the command cannot explain the clock's value. */
   latencyMs: number | null;
-}
-
-function roundToMultiple(valueMs: number, resolutionMs: number): number {
-  return Math.round(valueMs / resolutionMs) * resolutionMs;
 }
 
 function estimateLatencyMs(latenciesMs: number[], { resolutionMs }: ClockCommand): number {
